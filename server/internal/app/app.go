@@ -1,0 +1,90 @@
+// Package app wires the server. The production entry point, the dev entry point and the tests all build it.
+package app
+
+import (
+	"context"
+	"database/sql"
+	"log/slog"
+	"net/http"
+
+	"daymark/server/internal/auth"
+	"daymark/server/internal/booking"
+	"daymark/server/internal/config"
+	"daymark/server/internal/database"
+	"daymark/server/internal/event"
+	"daymark/server/internal/httpapi"
+	"daymark/server/internal/jobs"
+	"daymark/server/migrations"
+)
+
+// Dependencies are the outside effects that an entry point hands in.
+type Dependencies struct {
+	Config config.Config
+	Clock  database.Clock
+	Logger *slog.Logger
+	// AllowCrossOrigin accepts socket handshakes from a browser on another origin. Phones do not need it.
+	AllowCrossOrigin bool
+}
+
+// App is one server instance.
+type App struct {
+	// Handler serves the API. An entry point may wrap it before Run.
+	Handler http.Handler
+	// Services are the instance's services, for tests and the load test.
+	Services *httpapi.Server
+
+	dependencies Dependencies
+	pool         *sql.DB
+	jobs         []jobs.Job
+}
+
+type discardPublisher struct{}
+
+func (discardPublisher) Publish([]event.Event) {}
+
+// New connects to PostgreSQL, applies the pending migrations and builds the services.
+func New(ctx context.Context, dependencies Dependencies) (*App, error) {
+	settings := dependencies.Config
+	store := &database.Store{Clock: dependencies.Clock, Publisher: discardPublisher{}}
+	var err error
+	if store.DB, err = database.Open(settings.DatabaseURL, store.GetNow); err != nil {
+		return nil, err
+	}
+	pool, err := store.DB.DB()
+	if err != nil {
+		return nil, err
+	}
+	if err := migrations.Apply(ctx, pool); err != nil {
+		return nil, err
+	}
+
+	services := &httpapi.Server{
+		Config:   settings,
+		Logger:   dependencies.Logger,
+		Store:    store,
+		Auth:     &auth.Service{Store: store, JWTSecret: []byte(settings.JWTSecret)},
+		Bookings: &booking.Service{Store: store},
+	}
+	router, err := httpapi.NewRouter(services)
+	if err != nil {
+		return nil, err
+	}
+
+	return &App{
+		Handler:      router,
+		Services:     services,
+		dependencies: dependencies,
+		pool:         pool,
+		jobs:         listJobs(services),
+	}, nil
+}
+
+// RunJobs runs every job once and returns when nothing is due.
+func (a *App) RunJobs(ctx context.Context) error {
+	return jobs.RunAll(ctx, a.jobs)
+}
+
+// Close releases the instance's connections.
+func (a *App) Close() error {
+	return a.pool.Close()
+}

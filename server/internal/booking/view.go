@@ -1,0 +1,65 @@
+package booking
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
+
+	"daymark/server/internal/model"
+	"daymark/server/internal/openapi"
+)
+
+// bookingRow is a booking with the offering's columns that every screen shows beside it.
+type bookingRow struct {
+	model.Booking
+	OfferingTitle     string
+	ThumbnailURL      *string
+	MeetingPointLabel string
+	Timezone          string
+}
+
+func selectBookingRows(db *gorm.DB, partnerID uuid.UUID) *gorm.DB {
+	return db.Table("bookings").
+		Select("bookings.*, o.title AS offering_title, o.thumbnail_url, o.meeting_point_label, o.timezone").
+		Joins("JOIN offerings o ON o.id = bookings.offering_id").
+		Where("bookings.partner_id = ?", partnerID)
+}
+
+func newBookingView(row *bookingRow, now time.Time) openapi.Booking {
+	return openapi.Booking{
+		ID:                 row.ID,
+		Reference:          row.Reference,
+		SessionID:          row.SessionID,
+		OfferingID:         row.OfferingID,
+		PartnerID:          row.PartnerID,
+		ThreadID:           row.ThreadID,
+		TravelerID:         row.TravelerID,
+		TravelerFirstName:  row.TravelerFirstName,
+		Participants:       row.Participants,
+		ParticipantNames:   row.ParticipantNames,
+		Currency:           row.Currency,
+		UnitPriceMinor:     row.UnitPriceMinor,
+		TotalMinor:         row.TotalMinor,
+		FeeMinor:           row.FeeMinor,
+		CancelPolicy:       row.CancelPolicy,
+		Status:             row.Status,
+		DeclineReason:      row.DeclineReason,
+		DeclineCode:        row.DeclineCode,
+		StartsAt:           row.StartsAt,
+		EndsAt:             row.EndsAt,
+		LocalDate:          types.Date{Time: row.LocalDate},
+		ResponseDeadlineAt: row.ResponseDeadlineAt,
+		CheckedInAt:        row.CheckedInAt,
+		ArrivedCount:       row.ArrivedCount,
+		Note:               row.Note,
+		SettlementID:       row.SettlementID,
+		CreatedAt:          row.CreatedAt,
+		OfferingTitle:      row.OfferingTitle,
+		ThumbnailURL:       row.ThumbnailURL,
+		MeetingPointLabel:  row.MeetingPointLabel,
+		Timezone:           row.Timezone,
+		AllowedActions:     listAllowedActions(&row.Booking, now),
+	}
+}

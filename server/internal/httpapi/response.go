@@ -1,0 +1,72 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"daymark/server/internal/apperror"
+	"daymark/server/internal/database"
+	"daymark/server/internal/openapi"
+)
+
+// respondJSON writes body with status, or the problem that err describes.
+func respondJSON(c *gin.Context, status int, body any, err error) {
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	c.JSON(status, body)
+}
+
+// respondStatus writes status with no body, or the problem that err describes.
+func respondStatus(c *gin.Context, status int, err error) {
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	c.Status(status)
+}
+
+// respondError writes an RFC 9457 problem. The text of an unexpected error reaches only the log.
+func respondError(c *gin.Context, err error) {
+	appError, ok := errors.AsType[*apperror.Error](err)
+	if !ok {
+		_ = c.Error(err)
+		appError = apperror.New(openapi.ErrorCodeInternal, "unexpected error; the log holds it under X-Request-ID")
+		if database.IsUnavailable(err) {
+			appError = apperror.New(openapi.ErrorCodeUnavailable, "database is unreachable")
+		}
+	}
+	status := getHTTPStatus(appError.Code)
+	problem := openapi.Problem{Title: http.StatusText(status), Status: status, Code: appError.Code, Detail: appError.Detail}
+	if len(appError.Fields) > 0 {
+		problem.Errors = &appError.Fields
+	}
+	c.Header("Content-Type", "application/problem+json")
+	c.AbortWithStatusJSON(status, problem)
+}
+
+func getHTTPStatus(code openapi.ErrorCode) int {
+	switch code {
+	case openapi.ErrorCodeMalformedRequest:
+		return http.StatusBadRequest
+	case openapi.ErrorCodeUnauthorized, openapi.ErrorCodeInvalidCredentials:
+		return http.StatusUnauthorized
+	case openapi.ErrorCodeNotFound:
+		return http.StatusNotFound
+	case openapi.ErrorCodePayloadTooLarge:
+		return http.StatusRequestEntityTooLarge
+	case openapi.ErrorCodeValidationFailed:
+		return http.StatusUnprocessableEntity
+	case openapi.ErrorCodeRateLimited:
+		return http.StatusTooManyRequests
+	case openapi.ErrorCodeInternal:
+		return http.StatusInternalServerError
+	case openapi.ErrorCodeUnavailable:
+		return http.StatusServiceUnavailable
+	default:
+		return http.StatusConflict
+	}
+}
