@@ -9,11 +9,14 @@ import (
 
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
+	"daymark/server/internal/calendar"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/event"
+	"daymark/server/internal/home"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
+	"daymark/server/internal/session"
 	"daymark/server/migrations"
 )
 
@@ -64,6 +67,9 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Store:    store,
 		Auth:     &auth.Service{Store: store, JWTSecret: []byte(settings.JWTSecret)},
 		Bookings: &booking.Service{Store: store},
+		Sessions: &session.Service{Store: store},
+		Calendar: &calendar.Service{Store: store, PublicURL: settings.PublicURL},
+		Home:     &home.Service{Store: store},
 	}
 	router, err := httpapi.NewRouter(services)
 	if err != nil {

@@ -6,9 +6,12 @@ import (
 
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
+	"daymark/server/internal/calendar"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
+	"daymark/server/internal/home"
 	"daymark/server/internal/openapi"
+	"daymark/server/internal/session"
 )
 
 // Server implements the Gin interface that is generated from openapi.yaml.
@@ -21,4 +24,7 @@ type Server struct {
 	Store    *database.Store
 	Auth     *auth.Service
 	Bookings *booking.Service
+	Sessions *session.Service
+	Calendar *calendar.Service
+	Home     *home.Service
 }
