@@ -63,3 +63,11 @@ func newBookingView(row *bookingRow, now time.Time) openapi.Booking {
 		AllowedActions:     listAllowedActions(&row.Booking, now),
 	}
 }
+
+func newBookingViews(rows []bookingRow, now time.Time) []openapi.Booking {
+	views := make([]openapi.Booking, len(rows))
+	for index := range rows {
+		views[index] = newBookingView(&rows[index], now)
+	}
+	return views
+}

@@ -63,3 +63,9 @@ type TravelerNotification struct {
 	TravelerID string
 	CreatedAt  time.Time
 }
+
+// AttendanceColumns is the select list that sums one session's rows of the bookings table into the
+// fields of openapi.Attendance.
+const AttendanceColumns = `
+	coalesce(sum(participants) FILTER (WHERE status IN ('confirmed', 'completed', 'no_show')), 0) AS expected_guest_count,
+	coalesce(sum(arrived_count) FILTER (WHERE status IN ('confirmed', 'completed', 'no_show')), 0) AS arrived_guest_count`
