@@ -19,7 +19,7 @@ func NewRouter(server *Server) (*gin.Engine, error) {
 		return nil, fmt.Errorf("apply TRUSTED_PROXIES: %w", err)
 	}
 	// Gin's own panic output contains the request URL, which may hold a reset code.
-	router.Use(server.logRequest, gin.CustomRecoveryWithWriter(io.Discard, func(c *gin.Context, recovered any) {
+	router.Use(abortIncompleteResponse, server.logRequest, gin.CustomRecoveryWithWriter(io.Discard, func(c *gin.Context, recovered any) {
 		respondError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 	}))
 	router.NoRoute(func(c *gin.Context) { respondError(c, apperror.NewNotFound("route")) })
