@@ -4,9 +4,11 @@ package app
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"log/slog"
 	"net/http"
 
+	"daymark/server/internal/account"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
 	"daymark/server/internal/calendar"
@@ -16,6 +18,8 @@ import (
 	"daymark/server/internal/home"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
+	"daymark/server/internal/notification"
+	"daymark/server/internal/partner"
 	"daymark/server/internal/session"
 	"daymark/server/migrations"
 )
@@ -61,15 +65,24 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 
+	rateLimiter, err := auth.NewRateLimiter(settings.AuthRateLimitPerMinute)
+	if err != nil {
+		return nil, err
+	}
+
 	services := &httpapi.Server{
-		Config:   settings,
-		Logger:   dependencies.Logger,
-		Store:    store,
-		Auth:     &auth.Service{Store: store, JWTSecret: []byte(settings.JWTSecret)},
-		Bookings: &booking.Service{Store: store},
-		Sessions: &session.Service{Store: store},
-		Calendar: &calendar.Service{Store: store, PublicURL: settings.PublicURL},
-		Home:     &home.Service{Store: store},
+		Config:               settings,
+		Logger:               dependencies.Logger,
+		Store:                store,
+		Auth:                 auth.NewService(store, settings.JWTSecret),
+		RateLimiter:          rateLimiter,
+		Accounts:             &account.Service{Store: store},
+		Partners:             &partner.Service{Store: store},
+		NotificationSettings: &notification.SettingsService{Store: store},
+		Bookings:             &booking.Service{Store: store},
+		Sessions:             &session.Service{Store: store},
+		Calendar:             &calendar.Service{Store: store, PublicURL: settings.PublicURL},
+		Home:                 &home.Service{Store: store},
 	}
 	router, err := httpapi.NewRouter(services)
 	if err != nil {
@@ -92,5 +105,5 @@ func (a *App) RunJobs(ctx context.Context) error {
 
 // Close releases the instance's connections.
 func (a *App) Close() error {
-	return a.pool.Close()
+	return errors.Join(a.Services.RateLimiter.Close(), a.pool.Close())
 }

@@ -1,11 +1,15 @@
 package app
 
 import (
+	"time"
+
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
 )
 
 // listJobs returns the periodic jobs. In this order, one pass finishes the work that earlier jobs queue.
-func listJobs(_ *httpapi.Server) []jobs.Job {
-	return []jobs.Job{}
+func listJobs(services *httpapi.Server) []jobs.Job {
+	return []jobs.Job{
+		{Name: "delete_expired_credentials", Interval: 10 * time.Minute, Run: services.Auth.DeleteExpiredCredentials},
+	}
 }

@@ -29,16 +29,21 @@ func respondStatus(c *gin.Context, status int, err error) {
 	c.Status(status)
 }
 
-// respondError writes an RFC 9457 problem. The text of an unexpected error reaches only the log.
-func respondError(c *gin.Context, err error) {
-	appError, ok := errors.AsType[*apperror.Error](err)
-	if !ok {
-		_ = c.Error(err)
-		appError = apperror.New(openapi.ErrorCodeInternal, "unexpected error; the log holds it under X-Request-ID")
-		if database.IsUnavailable(err) {
-			appError = apperror.New(openapi.ErrorCodeUnavailable, "database is unreachable")
-		}
+// classifyError returns what the client may see of err. The text of an unexpected error reaches only the log.
+func classifyError(c *gin.Context, err error) *apperror.Error {
+	if appError, ok := errors.AsType[*apperror.Error](err); ok {
+		return appError
 	}
+	_ = c.Error(err)
+	if database.IsUnavailable(err) {
+		return apperror.New(openapi.ErrorCodeUnavailable, "database is unreachable")
+	}
+	return apperror.New(openapi.ErrorCodeInternal, "unexpected error; the log holds it under X-Request-ID")
+}
+
+// respondError writes an RFC 9457 problem.
+func respondError(c *gin.Context, err error) {
+	appError := classifyError(c, err)
 	status := getHTTPStatus(appError.Code)
 	problem := openapi.Problem{Title: http.StatusText(status), Status: status, Code: appError.Code, Detail: appError.Detail}
 	if len(appError.Fields) > 0 {

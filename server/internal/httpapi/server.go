@@ -4,13 +4,16 @@ package httpapi
 import (
 	"log/slog"
 
+	"daymark/server/internal/account"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
 	"daymark/server/internal/calendar"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/home"
+	"daymark/server/internal/notification"
 	"daymark/server/internal/openapi"
+	"daymark/server/internal/partner"
 	"daymark/server/internal/session"
 )
 
@@ -19,12 +22,16 @@ type Server struct {
 	// Operations without a handler answer 500.
 	openapi.ServerInterface
 
-	Config   config.Config
-	Logger   *slog.Logger
-	Store    *database.Store
-	Auth     *auth.Service
-	Bookings *booking.Service
-	Sessions *session.Service
-	Calendar *calendar.Service
-	Home     *home.Service
+	Config               config.Config
+	Logger               *slog.Logger
+	Store                *database.Store
+	Auth                 *auth.Service
+	RateLimiter          *auth.RateLimiter
+	Accounts             *account.Service
+	Partners             *partner.Service
+	NotificationSettings *notification.SettingsService
+	Bookings             *booking.Service
+	Sessions             *session.Service
+	Calendar             *calendar.Service
+	Home                 *home.Service
 }

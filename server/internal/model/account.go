@@ -31,6 +31,20 @@ type TokenFamily struct {
 	ExpiresAt  time.Time
 }
 
+// PasswordResetRequest records that a reset e-mail was queued.
+type PasswordResetRequest struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	CreatedAt time.Time
+}
+
+// PasswordResetCode is the SHA-256 hash of the code in a reset link.
+type PasswordResetCode struct {
+	CodeHash  []byte `gorm:"primaryKey"`
+	UserID    uuid.UUID
+	ExpiresAt time.Time
+}
+
 // Partner is a business profile.
 type Partner struct {
 	ID                     uuid.UUID
@@ -48,6 +62,18 @@ type Partner struct {
 	CreatedAt              time.Time
 	DeletionRequestedAt    *time.Time
 }
+
+// DeviceToken is the push address of one signed-in device.
+type DeviceToken struct {
+	ID            uuid.UUID
+	PartnerID     uuid.UUID
+	TokenFamilyID uuid.UUID
+	Token         string
+	Platform      openapi.DevicePlatform
+}
+
+// EmailKindPasswordReset is the only QueuedEmail.Kind that is not a PartnerNotificationType.
+const EmailKindPasswordReset = "password_reset"
 
 // QueuedEmail is an e-mail that has not been sent yet.
 type QueuedEmail struct {
