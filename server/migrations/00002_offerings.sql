@@ -44,6 +44,7 @@ CREATE TABLE sessions (
 ) WITH (fillfactor = 90);
 CREATE INDEX ON sessions (offering_id, starts_at, id);
 CREATE INDEX ON sessions (partner_id, starts_at, id);
+CREATE INDEX ON sessions (partner_id, ends_at);
 CREATE INDEX ON sessions (ends_at) WHERE status = 'open';
 
 -- +goose Down

@@ -1,6 +1,8 @@
 package session
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
@@ -10,6 +12,9 @@ import (
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
 )
+
+// activeBookingCondition matches the bookings that a cancellation of the given sessions affects.
+const activeBookingCondition = "session_id = ANY(?) AND status IN ('pending', 'confirmed')"
 
 // LockSessions returns the sessions that match condition, locked. Call it before locking any of their bookings.
 func LockSessions(tx *database.Tx, condition string, arguments ...any) ([]model.Session, error) {
@@ -21,7 +26,7 @@ func LockSessions(tx *database.Tx, condition string, arguments ...any) ([]model.
 // CancelSessions cancels the locked sessions and their pending and confirmed bookings. It posts message,
 // unless it is empty, to each booking's thread. The caller has checked that no session has ended.
 func CancelSessions(tx *database.Tx, sessions []model.Session, message string) error {
-	bookings, err := booking.LockBookings(tx, "session_id = ANY(?) AND status IN ('pending', 'confirmed')", getSessionIDs(sessions))
+	bookings, err := booking.LockBookings(tx, activeBookingCondition, getSessionIDs(sessions))
 	if err != nil {
 		return err
 	}
@@ -30,6 +35,20 @@ func CancelSessions(tx *database.Tx, sessions []model.Session, message string) e
 		return err
 	}
 	return updateSessions(tx, sessions, "status", openapi.SessionStatusCancelled)
+}
+
+// isEditable reports whether session is neither cancelled nor over.
+func isEditable(session *model.Session, now time.Time) bool {
+	status := session.GetStatus(now)
+	return status == openapi.SessionStatusOpen || status == openapi.SessionStatusFull
+}
+
+func setCapacity(tx *database.Tx, sessions []model.Session, capacity int) error {
+	maxBookedCount := lo.Max(lo.Map(sessions, func(session model.Session, _ int) int { return session.BookedCount }))
+	if capacity < maxBookedCount {
+		return newCapacityError(capacity, maxBookedCount)
+	}
+	return updateSessions(tx, sessions, "capacity", capacity)
 }
 
 func updateSessions(tx *database.Tx, sessions []model.Session, column string, value any) error {
