@@ -30,5 +30,14 @@ CREATE TABLE messages (
 );
 CREATE INDEX ON messages (thread_id, sequence);
 
+CREATE TABLE saved_replies (
+    id uuid PRIMARY KEY,
+    partner_id uuid NOT NULL REFERENCES partners,
+    sequence bigint GENERATED ALWAYS AS IDENTITY,
+    title text NOT NULL,
+    text text NOT NULL
+);
+CREATE INDEX ON saved_replies (partner_id, sequence);
+
 -- +goose Down
-DROP TABLE messages, chat_threads;
+DROP TABLE saved_replies, messages, chat_threads;

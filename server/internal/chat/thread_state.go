@@ -1,11 +1,12 @@
-// Package chat owns the thread of each booking, its messages, and saved replies.
 package chat
 
 import (
+	"context"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
+	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/database"
 	"daymark/server/internal/event"
@@ -13,8 +14,12 @@ import (
 	"daymark/server/internal/openapi"
 )
 
-// ThreadLifetime is how long a thread stays open after its session ends.
-const ThreadLifetime = 7 * 24 * time.Hour
+const (
+	// ThreadLifetime is how long a thread stays open after its session ends.
+	ThreadLifetime = 7 * 24 * time.Hour
+
+	expiryBatchSize = 500
+)
 
 // NewThread returns the thread that opens with booking.
 func NewThread(booking model.Booking) model.ChatThread {
@@ -41,40 +46,44 @@ func CloseCancelledThreads(tx *database.Tx, bookingIDs []uuid.UUID, text string)
 			return err
 		}
 	}
+	return closeThreads(tx, threads, openapi.ThreadCloseReasonCancelled)
+}
+
+// CloseExpiredThreads is the job that closes each thread whose lifetime has ended.
+func (s *Service) CloseExpiredThreads(ctx context.Context) error {
+	for {
+		var threads []model.ChatThread
+		err := s.Store.Transact(ctx, func(tx *database.Tx) error {
+			// SKIP LOCKED never waits, so the scan can follow the expires_at index instead of the lock order.
+			err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Options: clause.LockingOptionsSkipLocked}).
+				Where("closed_at IS NULL AND expires_at <= ?", tx.Now).Order("expires_at").Limit(expiryBatchSize).Find(&threads).Error
+			if err != nil || len(threads) == 0 {
+				return err
+			}
+			return closeThreads(tx, threads, openapi.ThreadCloseReasonExpired)
+		})
+		if err != nil || len(threads) < expiryBatchSize {
+			return err
+		}
+	}
+}
+
+func closeThreads(tx *database.Tx, threads []model.ChatThread, reason openapi.ThreadCloseReason) error {
 	for _, thread := range threads {
 		tx.Emit(thread.PartnerID, event.ThreadClosed, openapi.ThreadClosedEvent{ThreadID: thread.ID})
 	}
-	return tx.Model(&model.ChatThread{}).Where("id = ANY(?)", getThreadIDs(threads)).
-		Updates(map[string]any{"closed_at": tx.Now, "close_reason": openapi.ThreadCloseReasonCancelled}).Error
+	return tx.Exec("UPDATE chat_threads SET closed_at = least(expires_at, ?), close_reason = ? WHERE id = ANY(?)",
+		tx.Now, reason, getThreadIDs(threads)).Error
 }
 
-// appendMessage stores input in each of the locked threads, none of which holds input.ID yet.
-func appendMessage(tx *database.Tx, threads []model.ChatThread, senderRole openapi.SenderRole, input openapi.MessageInput) error {
-	messages := make([]model.Message, len(threads))
-	for index, thread := range threads {
-		messages[index] = model.Message{ThreadID: thread.ID, ID: input.ID, SenderRole: senderRole, Text: input.Text, SentAt: tx.Now}
-		tx.Emit(thread.PartnerID, event.MessageNew, newMessageView(messages[index]))
-	}
-	if err := tx.Create(messages).Error; err != nil {
-		return err
-	}
-	unreadIncrement := lo.Ternary(senderRole == openapi.SenderRoleTraveler, 1, 0)
-	return tx.Exec(`
-		UPDATE chat_threads SET last_message_id = ?, last_message_at = ?, unread_for_partner = unread_for_partner + ?
-		WHERE id = ANY(?)`, input.ID, tx.Now, unreadIncrement, getThreadIDs(threads)).Error
+func lockThread(tx *database.Tx, threadID uuid.UUID) (model.ChatThread, error) {
+	return database.TakeRow[model.ChatThread](tx.LockRows().Where("id = ?", threadID), "thread")
+}
+
+func lockPartnerThread(tx *database.Tx, partnerID, threadID uuid.UUID) (model.ChatThread, error) {
+	return database.TakeRow[model.ChatThread](tx.LockRows().Where("id = ? AND partner_id = ?", threadID, partnerID), "thread")
 }
 
 func getThreadIDs(threads []model.ChatThread) database.UUIDArray {
 	return lo.Map(threads, func(thread model.ChatThread, _ int) uuid.UUID { return thread.ID })
-}
-
-func newMessageView(message model.Message) openapi.Message {
-	return openapi.Message{
-		ID:         message.ID,
-		ThreadID:   message.ThreadID,
-		SenderRole: message.SenderRole,
-		Text:       message.Text,
-		SentAt:     message.SentAt,
-		ReadAt:     message.ReadAt,
-	}
 }

@@ -22,6 +22,21 @@ type ChatThread struct {
 	CloseReason      *openapi.ThreadCloseReason
 }
 
+// GetClosure returns when and why the thread has closed, or nils while it is open at now.
+// An expired thread is closed whether or not the job has recorded it.
+func (t *ChatThread) GetClosure(now time.Time) (*time.Time, *openapi.ThreadCloseReason) {
+	if t.ClosedAt == nil && !now.Before(t.ExpiresAt) {
+		return &t.ExpiresAt, new(openapi.ThreadCloseReasonExpired)
+	}
+	return t.ClosedAt, t.CloseReason
+}
+
+// IsOpen reports whether the thread accepts messages at now.
+func (t *ChatThread) IsOpen(now time.Time) bool {
+	closedAt, _ := t.GetClosure(now)
+	return closedAt == nil
+}
+
 // Message is one text in a thread. Its ID is client-generated and unique within the thread.
 type Message struct {
 	ThreadID   uuid.UUID `gorm:"primaryKey"`
@@ -31,4 +46,13 @@ type Message struct {
 	Text       string
 	SentAt     time.Time
 	ReadAt     *time.Time
+}
+
+// SavedReply is a text that a partner keeps for reuse.
+type SavedReply struct {
+	ID        uuid.UUID
+	PartnerID uuid.UUID
+	Sequence  int64 `gorm:"->"`
+	Title     string
+	Text      string
 }
