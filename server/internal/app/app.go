@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
 	"daymark/server/internal/calendar"
+	"daymark/server/internal/chat"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/event"
@@ -80,6 +81,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Partners:             &partner.Service{Store: store},
 		NotificationSettings: &notification.SettingsService{Store: store},
 		Bookings:             &booking.Service{Store: store},
+		Chat:                 &chat.Service{Store: store},
 		Sessions:             &session.Service{Store: store},
 		Calendar:             &calendar.Service{Store: store, PublicURL: settings.PublicURL},
 		Home:                 &home.Service{Store: store},

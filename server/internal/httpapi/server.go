@@ -8,6 +8,7 @@ import (
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
 	"daymark/server/internal/calendar"
+	"daymark/server/internal/chat"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/home"
@@ -31,6 +32,7 @@ type Server struct {
 	Partners             *partner.Service
 	NotificationSettings *notification.SettingsService
 	Bookings             *booking.Service
+	Chat                 *chat.Service
 	Sessions             *session.Service
 	Calendar             *calendar.Service
 	Home                 *home.Service
