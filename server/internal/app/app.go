@@ -19,6 +19,7 @@ import (
 	"daymark/server/internal/home"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
+	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/partner"
 	"daymark/server/internal/session"
@@ -27,9 +28,10 @@ import (
 
 // Dependencies are the outside effects that an entry point hands in.
 type Dependencies struct {
-	Config config.Config
-	Clock  database.Clock
-	Logger *slog.Logger
+	Config     config.Config
+	Clock      database.Clock
+	Logger     *slog.Logger
+	MailSender mail.Sender
 	// AllowCrossOrigin accepts socket handshakes from a browser on another origin. Phones do not need it.
 	AllowCrossOrigin bool
 }
@@ -71,14 +73,16 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 
+	authService := auth.NewService(store, settings.JWTSecret)
 	services := &httpapi.Server{
 		Config:               settings,
 		Logger:               dependencies.Logger,
 		Store:                store,
-		Auth:                 auth.NewService(store, settings.JWTSecret),
+		Auth:                 authService,
 		RateLimiter:          rateLimiter,
 		Accounts:             &account.Service{Store: store},
 		Partners:             &partner.Service{Store: store},
+		Mail:                 &mail.Service{Store: store, Auth: authService, Sender: dependencies.MailSender, Logger: dependencies.Logger, PublicURL: settings.PublicURL},
 		NotificationSettings: &notification.SettingsService{Store: store},
 		Bookings:             &booking.Service{Store: store},
 		Chat:                 &chat.Service{Store: store},

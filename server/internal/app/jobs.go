@@ -13,5 +13,6 @@ func listJobs(services *httpapi.Server) []jobs.Job {
 		{Name: "close-expired-threads", Interval: time.Minute, Run: services.Chat.CloseExpiredThreads},
 		{Name: "complete_ended_sessions", Interval: time.Minute, Run: services.Sessions.CompleteEndedSessions},
 		{Name: "delete_expired_credentials", Interval: 10 * time.Minute, Run: services.Auth.DeleteExpiredCredentials},
+		{Name: "send_queued_emails", Interval: 2 * time.Second, Run: services.Mail.SendQueuedEmails},
 	}
 }

@@ -8,7 +8,10 @@ import (
 	"os/signal"
 	"syscall"
 
+	redislogging "github.com/redis/go-redis/v9/logging"
+
 	"daymark/server/internal/config"
+	"daymark/server/internal/mail"
 )
 
 // RunProcess is the body of an entry point: it completes dependencies from the environment and serves
@@ -16,6 +19,8 @@ import (
 // The result is the process's exit code.
 func RunProcess(dependencies Dependencies, customizers ...func(instance *App)) int {
 	dependencies.Logger = slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	// go-redis prints every failed dial. Its callers log the same errors, throttled.
+	redislogging.Disable()
 	if err := serveUntilSignal(dependencies, customizers); err != nil {
 		dependencies.Logger.Error("server stopped", "error", err)
 		return 1
@@ -28,6 +33,9 @@ func serveUntilSignal(dependencies Dependencies, customizers []func(instance *Ap
 	defer stop()
 
 	if dependencies.Config, err = config.Load(); err != nil {
+		return err
+	}
+	if dependencies.MailSender, err = mail.NewSMTPSender(dependencies.Config); err != nil {
 		return err
 	}
 	instance, err := New(ctx, dependencies)

@@ -1,13 +1,17 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"net/http"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"golang.org/x/sync/errgroup"
+
+	"daymark/server/internal/jobs"
 )
 
 const (
@@ -16,7 +20,7 @@ const (
 	shutdownTimeout   = 30 * time.Second
 )
 
-// Run serves until ctx is cancelled, then finishes the requests in flight.
+// Run serves and runs the jobs until ctx is cancelled, then finishes the requests in flight.
 func (a *App) Run(ctx context.Context) error {
 	server := &http.Server{
 		Addr:              a.dependencies.Config.HTTPAddr,
@@ -38,5 +42,21 @@ func (a *App) Run(ctx context.Context) error {
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
 	})
+	group.Go(func() error { return a.runJobQueue(ctx) })
 	return group.Wait()
+}
+
+// runJobQueue names the queue after the database, so that deployments can share a Redis.
+func (a *App) runJobQueue(ctx context.Context) error {
+	database, err := pgx.ParseConfig(a.dependencies.Config.DatabaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	runner := jobs.Runner{
+		RedisURL:  a.dependencies.Config.RedisURL,
+		QueueName: "daymark:" + cmp.Or(database.Database, database.User),
+		Jobs:      a.jobs,
+		Logger:    a.dependencies.Logger,
+	}
+	return runner.Run(ctx)
 }

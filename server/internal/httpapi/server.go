@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/home"
+	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/openapi"
 	"daymark/server/internal/partner"
@@ -30,6 +31,7 @@ type Server struct {
 	RateLimiter          *auth.RateLimiter
 	Accounts             *account.Service
 	Partners             *partner.Service
+	Mail                 *mail.Service
 	NotificationSettings *notification.SettingsService
 	Bookings             *booking.Service
 	Chat                 *chat.Service

@@ -31,14 +31,16 @@ type Server struct {
 	DB     *gorm.DB
 	Clock  *clockwork.FakeClock
 
-	t        testing.TB
-	recorder *eventRecorder
+	t            testing.TB
+	recorder     *eventRecorder
+	mailRecorder *mailRecorder
 }
 
 // NewServer starts the application. Each of options may change its dependencies first.
 func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *Server {
 	t.Helper()
 	clock := clockwork.NewFakeClockAt(StartTime)
+	sentMail := &mailRecorder{}
 	dependencies := app.Dependencies{
 		Config: config.Config{
 			DatabaseURL:            CreateDatabase(t),
@@ -51,8 +53,9 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 			MailFrom:               "Daymark <no-reply@daymark.test>",
 			AuthRateLimitPerMinute: 1000,
 		},
-		Clock:  clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:      clock,
+		MailSender: sentMail,
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, applyOption := range options {
 		applyOption(&dependencies)
@@ -68,7 +71,7 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 		httpServer.Close()
 		require.NoError(t, instance.Close())
 	})
-	return &Server{App: instance, URL: httpServer.URL, Config: dependencies.Config, DB: store.DB, Clock: clock, t: t, recorder: recorder}
+	return &Server{App: instance, URL: httpServer.URL, Config: dependencies.Config, DB: store.DB, Clock: clock, t: t, recorder: recorder, mailRecorder: sentMail}
 }
 
 // SetTime moves the clock to now.
