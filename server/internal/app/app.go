@@ -15,6 +15,7 @@ import (
 	"daymark/server/internal/chat"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
+	"daymark/server/internal/earnings"
 	"daymark/server/internal/event"
 	"daymark/server/internal/home"
 	"daymark/server/internal/httpapi"
@@ -23,6 +24,7 @@ import (
 	"daymark/server/internal/notification"
 	"daymark/server/internal/partner"
 	"daymark/server/internal/session"
+	"daymark/server/internal/settlement"
 	"daymark/server/migrations"
 )
 
@@ -89,6 +91,8 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Sessions:             &session.Service{Store: store},
 		Calendar:             &calendar.Service{Store: store, PublicURL: settings.PublicURL},
 		Home:                 &home.Service{Store: store},
+		Earnings:             &earnings.Service{Store: store},
+		Settlements:          &settlement.Service{Store: store},
 	}
 	router, err := httpapi.NewRouter(services)
 	if err != nil {

@@ -15,6 +15,9 @@ const sumColumns = `
 	sum(t.booking_count) AS booking_count, sum(t.gross_minor) AS gross_minor, sum(t.fee_minor) AS fee_minor,
 	sum(t.gross_minor - t.fee_minor) AS net_minor`
 
+// currencyOrder sorts the bound currency first and the others by code.
+const currencyOrder = "t.currency <> ?, t.currency"
+
 // statusTotal is the sum of a partner's bookings of one month, status and currency.
 type statusTotal struct {
 	openapi.MoneyTotal
@@ -33,7 +36,18 @@ func listStatusTotals(db *gorm.DB, partner model.Partner, firstMonth, lastMonth 
 	var totals []statusTotal
 	err := selectTotals(db, partner, "t.month, t.status, t.currency").
 		Where("t.month BETWEEN ? AND ?", firstMonth, lastMonth).
-		Order(clause.OrderBy{Expression: gorm.Expr("t.currency <> ?, t.currency", partner.Currency)}).
+		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder, partner.Currency)}).
+		Find(&totals).Error
+	return totals, err
+}
+
+// listOfferingTotals returns the month's income per offering and currency, highest net first within a currency.
+func listOfferingTotals(db *gorm.DB, partner model.Partner, month time.Time) ([]openapi.OfferingTotal, error) {
+	totals := []openapi.OfferingTotal{}
+	err := selectTotals(db, partner, "t.offering_id, t.currency, o.title, o.thumbnail_url").
+		Joins("JOIN offerings o ON o.id = t.offering_id").
+		Where("t.month = ? AND t.status = ?", month, openapi.BookingStatusCompleted).
+		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder+", net_minor DESC, t.offering_id", partner.Currency)}).
 		Find(&totals).Error
 	return totals, err
 }

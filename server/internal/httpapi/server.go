@@ -11,12 +11,14 @@ import (
 	"daymark/server/internal/chat"
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
+	"daymark/server/internal/earnings"
 	"daymark/server/internal/home"
 	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/openapi"
 	"daymark/server/internal/partner"
 	"daymark/server/internal/session"
+	"daymark/server/internal/settlement"
 )
 
 // Server implements the Gin interface that is generated from openapi.yaml.
@@ -38,4 +40,6 @@ type Server struct {
 	Sessions             *session.Service
 	Calendar             *calendar.Service
 	Home                 *home.Service
+	Earnings             *earnings.Service
+	Settlements          *settlement.Service
 }
