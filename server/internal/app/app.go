@@ -22,7 +22,9 @@ import (
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
+	"daymark/server/internal/offering"
 	"daymark/server/internal/partner"
+	"daymark/server/internal/photo"
 	"daymark/server/internal/session"
 	"daymark/server/internal/settlement"
 	"daymark/server/migrations"
@@ -76,6 +78,11 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	}
 
 	authService := auth.NewService(store, settings.JWTSecret)
+	photos, err := photo.NewStore(settings.PhotoDirectory)
+	if err != nil {
+		return nil, err
+	}
+
 	services := &httpapi.Server{
 		Config:               settings,
 		Logger:               dependencies.Logger,
@@ -88,6 +95,8 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		NotificationSettings: &notification.SettingsService{Store: store},
 		Bookings:             &booking.Service{Store: store},
 		Chat:                 &chat.Service{Store: store},
+		Offerings:            &offering.Service{Store: store, Photos: photos, Logger: dependencies.Logger},
+		Photos:               photos,
 		Sessions:             &session.Service{Store: store},
 		Calendar:             &calendar.Service{Store: store, PublicURL: settings.PublicURL},
 		Home:                 &home.Service{Store: store},

@@ -15,8 +15,10 @@ import (
 	"daymark/server/internal/home"
 	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
+	"daymark/server/internal/offering"
 	"daymark/server/internal/openapi"
 	"daymark/server/internal/partner"
+	"daymark/server/internal/photo"
 	"daymark/server/internal/session"
 	"daymark/server/internal/settlement"
 )
@@ -37,6 +39,8 @@ type Server struct {
 	NotificationSettings *notification.SettingsService
 	Bookings             *booking.Service
 	Chat                 *chat.Service
+	Offerings            *offering.Service
+	Photos               *photo.Store
 	Sessions             *session.Service
 	Calendar             *calendar.Service
 	Home                 *home.Service
