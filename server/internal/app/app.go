@@ -8,6 +8,8 @@ import (
 	"log/slog"
 	"net/http"
 
+	"github.com/gin-gonic/gin"
+
 	"daymark/server/internal/account"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/booking"
@@ -16,7 +18,6 @@ import (
 	"daymark/server/internal/config"
 	"daymark/server/internal/database"
 	"daymark/server/internal/earnings"
-	"daymark/server/internal/event"
 	"daymark/server/internal/home"
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
@@ -25,6 +26,7 @@ import (
 	"daymark/server/internal/offering"
 	"daymark/server/internal/partner"
 	"daymark/server/internal/photo"
+	"daymark/server/internal/realtime"
 	"daymark/server/internal/session"
 	"daymark/server/internal/settlement"
 	"daymark/server/migrations"
@@ -49,17 +51,14 @@ type App struct {
 
 	dependencies Dependencies
 	pool         *sql.DB
+	sockets      *realtime.Server
 	jobs         []jobs.Job
 }
-
-type discardPublisher struct{}
-
-func (discardPublisher) Publish([]event.Event) {}
 
 // New connects to PostgreSQL, applies the pending migrations and builds the services.
 func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	settings := dependencies.Config
-	store := &database.Store{Clock: dependencies.Clock, Publisher: discardPublisher{}}
+	store := &database.Store{Clock: dependencies.Clock}
 	var err error
 	if store.DB, err = database.Open(settings.DatabaseURL, store.GetNow); err != nil {
 		return nil, err
@@ -107,12 +106,22 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	sockets, err := realtime.NewServer(realtime.Dependencies{
+		Config: settings, Clock: dependencies.Clock, Logger: dependencies.Logger,
+		Auth: services.Auth, Chat: services.Chat, AllowCrossOrigin: dependencies.AllowCrossOrigin,
+	})
+	if err != nil {
+		return nil, err
+	}
+	store.Publisher = sockets
+	router.GET("/socket.io/", gin.WrapH(sockets.Handler))
 
 	return &App{
 		Handler:      router,
 		Services:     services,
 		dependencies: dependencies,
 		pool:         pool,
+		sockets:      sockets,
 		jobs:         listJobs(services),
 	}, nil
 }
@@ -124,5 +133,5 @@ func (a *App) RunJobs(ctx context.Context) error {
 
 // Close releases the instance's connections.
 func (a *App) Close() error {
-	return errors.Join(a.Services.RateLimiter.Close(), a.pool.Close())
+	return errors.Join(a.sockets.Close(), a.Services.RateLimiter.Close(), a.pool.Close())
 }

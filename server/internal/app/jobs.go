@@ -10,7 +10,7 @@ import (
 // listJobs returns the periodic jobs. In this order, one pass finishes the work that earlier jobs queue.
 func listJobs(services *httpapi.Server) []jobs.Job {
 	return []jobs.Job{
-		{Name: "close-expired-threads", Interval: time.Minute, Run: services.Chat.CloseExpiredThreads},
+		{Name: "close_expired_threads", Interval: time.Minute, Run: services.Chat.CloseExpiredThreads},
 		{Name: "complete_ended_sessions", Interval: time.Minute, Run: services.Sessions.CompleteEndedSessions},
 		{Name: "delete_expired_credentials", Interval: 10 * time.Minute, Run: services.Auth.DeleteExpiredCredentials},
 		{Name: "process_settlement_runs", Interval: 10 * time.Second, Run: services.Settlements.ProcessRuns},

@@ -23,6 +23,9 @@ import (
 // StartTime is where every test's clock starts: a Monday, 09:00 in Madrid.
 var StartTime = time.Date(2027, time.March, 1, 8, 0, 0, 0, time.UTC)
 
+// RedisURL is the Redis server that tests use.
+var RedisURL = cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")
+
 // Server is the application under test, listening on loopback. Its jobs run only through RunJobs.
 type Server struct {
 	App    *app.App
@@ -34,6 +37,8 @@ type Server struct {
 	t            testing.TB
 	recorder     *eventRecorder
 	mailRecorder *mailRecorder
+	dependencies app.Dependencies
+	stop         func() error
 }
 
 // NewServer starts the application. Each of options may change its dependencies first.
@@ -44,7 +49,7 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 	dependencies := app.Dependencies{
 		Config: config.Config{
 			DatabaseURL:            CreateDatabase(t),
-			RedisURL:               cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379"),
+			RedisURL:               RedisURL,
 			PublicURL:              "https://api.daymark.test",
 			JWTSecret:              "test-jwt-secret-of-at-least-32-bytes",
 			ConsumerAPIKey:         "test-consumer-api-key",
@@ -57,6 +62,25 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 		MailSender: sentMail,
 		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
+	return startServer(t, clock, sentMail, dependencies, options)
+}
+
+// StartInstance starts one more instance with this one's database, clock and configuration.
+func (s *Server) StartInstance(options ...func(dependencies *app.Dependencies)) *Server {
+	s.t.Helper()
+	return startServer(s.t, s.Clock, s.mailRecorder, s.dependencies, options)
+}
+
+// Stop shuts the instance down before the test ends.
+func (s *Server) Stop() {
+	s.t.Helper()
+	require.NoError(s.t, s.stop())
+}
+
+func startServer(
+	t testing.TB, clock *clockwork.FakeClock, sentMail *mailRecorder, dependencies app.Dependencies, options []func(*app.Dependencies),
+) *Server {
+	t.Helper()
 	for _, applyOption := range options {
 		applyOption(&dependencies)
 	}
@@ -67,11 +91,16 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 	store.Publisher = recorder
 
 	httpServer := httptest.NewServer(instance.Handler)
-	t.Cleanup(func() {
-		httpServer.Close()
-		require.NoError(t, instance.Close())
-	})
-	return &Server{App: instance, URL: httpServer.URL, Config: dependencies.Config, DB: store.DB, Clock: clock, t: t, recorder: recorder, mailRecorder: sentMail}
+	server := &Server{
+		App: instance, URL: httpServer.URL, Config: dependencies.Config, DB: store.DB, Clock: clock,
+		t: t, recorder: recorder, mailRecorder: sentMail, dependencies: dependencies,
+		stop: sync.OnceValue(func() error {
+			httpServer.Close()
+			return instance.Close()
+		}),
+	}
+	t.Cleanup(server.Stop)
+	return server
 }
 
 // SetTime moves the clock to now.
