@@ -31,10 +31,7 @@ const bookingTotalsJoin = `CROSS JOIN LATERAL (
 		count(*) FILTER (WHERE status IN ('pending', 'confirmed')) AS active_booking_count,
 		count(*) FILTER (WHERE status = 'pending') AS pending_booking_count,
 		count(*) FILTER (WHERE status IN ('confirmed', 'no_show') AND checked_in_at IS NULL) AS unchecked_booking_count,
-		coalesce(sum(participants) FILTER (WHERE status IN ('confirmed', 'completed', 'no_show')), 0) AS expected_guest_count,
-		coalesce(sum(coalesce(arrived_count, participants)) FILTER (
-			WHERE status IN ('confirmed', 'completed') AND checked_in_at IS NOT NULL
-		), 0) AS arrived_guest_count
+		` + model.AttendanceColumns + `
 	FROM bookings WHERE bookings.session_id = sessions.id
 ) totals`
 
