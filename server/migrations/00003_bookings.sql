@@ -1,4 +1,8 @@
 -- +goose Up
+-- Both extensions are trusted, so the owner of the database can create them.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
 CREATE TABLE bookings (
     id uuid PRIMARY KEY,
     reference text NOT NULL,
@@ -39,6 +43,9 @@ CREATE INDEX ON bookings (offering_id, status, starts_at, id);
 CREATE INDEX ON bookings (session_id);
 CREATE INDEX ON bookings (response_deadline_at) WHERE status = 'pending';
 CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
+-- Every search reads the whole pending list, so its limit (in kB) is far below the default of 4096.
+CREATE INDEX bookings_search_idx ON bookings USING gin (partner_id, status, (' ' || search_text) gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE booking_events (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -37,19 +37,28 @@ func (s *Service) changeStatus(
 	ctx context.Context, partnerID, bookingID uuid.UUID, isAllowed func(*model.Booking, time.Time) bool, transition Transition,
 ) (openapi.Booking, error) {
 	transition.Actor = openapi.ActorPartner
-	err := s.Store.Transact(ctx, func(tx *database.Tx) error {
-		bookings, err := LockBookings(tx, "id = ? AND partner_id = ?", bookingID, partnerID)
+	return s.changeBooking(ctx, partnerID, bookingID, func(tx *database.Tx, booking *model.Booking) error {
 		switch {
-		case err != nil:
-			return err
-		case len(bookings) == 0:
-			return apperror.NewNotFound("booking")
-		case bookings[0].Status == transition.Status:
+		case booking.Status == transition.Status:
 			return nil
-		case !isAllowed(&bookings[0], tx.Now):
-			return newTransitionError(&bookings[0], transition.Status, tx.Now)
+		case !isAllowed(booking, tx.Now):
+			return newTransitionError(booking, transition.Status, tx.Now)
+		default:
+			return ApplyTransition(tx, []model.Booking{*booking}, transition)
 		}
-		return ApplyTransition(tx, bookings, transition)
+	})
+}
+
+// changeBooking locks one of the partner's bookings, calls change, and returns the committed booking.
+func (s *Service) changeBooking(
+	ctx context.Context, partnerID, bookingID uuid.UUID, change func(tx *database.Tx, booking *model.Booking) error,
+) (openapi.Booking, error) {
+	err := s.Store.Transact(ctx, func(tx *database.Tx) error {
+		booking, err := lockBooking(tx, "id = ? AND partner_id = ?", bookingID, partnerID)
+		if err != nil {
+			return err
+		}
+		return change(tx, &booking)
 	})
 	if err != nil {
 		return openapi.Booking{}, err

@@ -9,6 +9,8 @@ import (
 )
 
 const (
+	// responsePeriod is how long the partner has to answer a request, unless the session starts earlier.
+	responsePeriod = 24 * time.Hour
 	// NoShowDelay is how long after endsAt a confirmed booking without a check-in becomes no_show.
 	NoShowDelay = 2 * time.Hour
 	// correctionPeriod is how long after endsAt the partner can still mark a booking completed.
@@ -30,6 +32,11 @@ func CanComplete(booking *model.Booking, now time.Time) bool {
 
 func canCancelAsPartner(booking *model.Booking, now time.Time) bool {
 	return booking.Status == openapi.BookingStatusConfirmed && now.Before(booking.EndsAt)
+}
+
+func canCancelAsTraveler(booking *model.Booking, now time.Time) bool {
+	hasStatus := booking.Status == openapi.BookingStatusPending || booking.Status == openapi.BookingStatusConfirmed
+	return hasStatus && booking.CheckedInAt == nil && now.Before(booking.StartsAt)
 }
 
 func canCheckIn(booking *model.Booking, now time.Time) bool {

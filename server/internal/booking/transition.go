@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/chat"
 	"daymark/server/internal/database"
 	"daymark/server/internal/event"
@@ -45,13 +46,22 @@ func LockBookings(tx *database.Tx, condition string, arguments ...any) ([]model.
 	return bookings, err
 }
 
+// lockBooking is LockBookings for a condition that matches one booking at most.
+func lockBooking(tx *database.Tx, condition string, arguments ...any) (model.Booking, error) {
+	bookings, err := LockBookings(tx, condition, arguments...)
+	if err == nil && len(bookings) == 0 {
+		err = apperror.NewNotFound("booking")
+	}
+	return lo.FirstOrEmpty(bookings), err
+}
+
 // ApplyTransition is the only writer of an existing booking's status. The caller has locked bookings
 // with LockBookings and has checked that each may make the transition.
 func ApplyTransition(tx *database.Tx, bookings []model.Booking, transition Transition) error {
 	if len(bookings) == 0 {
 		return nil
 	}
-	bookingIDs := database.UUIDArray(lo.Map(bookings, func(booking model.Booking, _ int) uuid.UUID { return booking.ID }))
+	bookingIDs := getBookingIDs(bookings)
 	err := tx.Model(&model.Booking{}).Where("id = ANY(?)", bookingIDs).Updates(map[string]any{
 		"status": transition.Status, "decline_reason": transition.DeclineReason, "decline_code": transition.DeclineCode,
 	}).Error
@@ -75,6 +85,10 @@ func ApplyTransition(tx *database.Tx, bookings []model.Booking, transition Trans
 	return notification.NotifyTravelers(tx, openapi.TravelerNotificationType("booking_"+transition.Status), bookings)
 }
 
+func getBookingIDs(bookings []model.Booking) database.UUIDArray {
+	return lo.Map(bookings, func(booking model.Booking, _ int) uuid.UUID { return booking.ID })
+}
+
 func releaseSeats(tx *database.Tx, bookingIDs database.UUIDArray) error {
 	return tx.Exec(`
 		UPDATE sessions SET booked_count = booked_count - released.seat_count
@@ -90,7 +104,7 @@ func recordActivity(tx *database.Tx, bookings []model.Booking, entry model.Booki
 	for index, booking := range bookings {
 		entry.BookingID = booking.ID
 		entries[index] = entry
-		tx.Emit(booking.PartnerID, event.BookingUpdated, openapi.BookingUpdatedEvent{BookingID: booking.ID, SessionID: booking.SessionID})
+		tx.Emit(booking.PartnerID, event.BookingUpdated, newUpdatedPayload(&booking))
 	}
 	return tx.Create(entries).Error
 }

@@ -20,11 +20,15 @@ type bookingRow struct {
 	Timezone          string
 }
 
+const bookingRowColumns = "bookings.*, o.title AS offering_title, o.thumbnail_url, o.meeting_point_label, o.timezone"
+
 func selectBookingRows(db *gorm.DB, partnerID uuid.UUID) *gorm.DB {
-	return db.Table("bookings").
-		Select("bookings.*, o.title AS offering_title, o.thumbnail_url, o.meeting_point_label, o.timezone").
-		Joins("JOIN offerings o ON o.id = bookings.offering_id").
-		Where("bookings.partner_id = ?", partnerID)
+	return joinOfferings(db.Table("bookings")).Where("bookings.partner_id = ?", partnerID)
+}
+
+// joinOfferings turns a query on a relation named bookings into one that returns bookingRow.
+func joinOfferings(query *gorm.DB) *gorm.DB {
+	return query.Select(bookingRowColumns).Joins("JOIN offerings o ON o.id = bookings.offering_id")
 }
 
 func newBookingView(row *bookingRow, now time.Time) openapi.Booking {

@@ -10,9 +10,28 @@ import (
 	"daymark/server/internal/openapi"
 )
 
+// ListBookings handles GET /bookings.
+func (s *Server) ListBookings(c *gin.Context, params openapi.ListBookingsParams) {
+	if !validateInput(c, &params) {
+		return
+	}
+	page, err := s.Bookings.ListBookings(c.Request.Context(), getPartnerID(c), params)
+	respondJSON(c, http.StatusOK, page, err)
+}
+
 // GetBooking handles GET /bookings/{id}.
 func (s *Server) GetBooking(c *gin.Context, bookingID uuid.UUID) {
 	booking, err := s.Bookings.GetBooking(c.Request.Context(), getPartnerID(c), bookingID)
+	respondJSON(c, http.StatusOK, booking, err)
+}
+
+// UpdateBooking handles PATCH /bookings/{id}.
+func (s *Server) UpdateBooking(c *gin.Context, bookingID uuid.UUID) {
+	patch, ok := bindJSON[openapi.BookingPatch](c)
+	if !ok {
+		return
+	}
+	booking, err := s.Bookings.UpdateBooking(c.Request.Context(), getPartnerID(c), bookingID, patch)
 	respondJSON(c, http.StatusOK, booking, err)
 }
 

@@ -14,10 +14,13 @@ import (
 // NotifyTravelers queues one notification per booking for the consumer backend.
 func NotifyTravelers(tx *database.Tx, notificationType openapi.TravelerNotificationType, bookings []model.Booking) error {
 	return tx.Create(lo.Map(bookings, func(booking model.Booking, _ int) model.TravelerNotification {
-		return model.TravelerNotification{
-			ID: model.NewID(), Type: notificationType, BookingID: booking.ID, TravelerID: booking.TravelerID,
-		}
+		return NewTravelerNotification(notificationType, &booking)
 	})).Error
+}
+
+// NewTravelerNotification returns the outbox row that notifies booking's traveler.
+func NewTravelerNotification(notificationType openapi.TravelerNotificationType, booking *model.Booking) model.TravelerNotification {
+	return model.TravelerNotification{ID: model.NewID(), Type: notificationType, BookingID: booking.ID, TravelerID: booking.TravelerID}
 }
 
 // NotifyPartner sends content to the partner's running apps and, except for chat messages, queues it as

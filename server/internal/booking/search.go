@@ -1,0 +1,57 @@
+package booking
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"daymark/server/internal/model"
+	"daymark/server/internal/textfold"
+)
+
+const (
+	// searchCondition uses the expression of the trigram index. The leading space lets a pattern match
+	// the start of the first word.
+	searchCondition = "' ' || search_text LIKE ?"
+	trigramLength   = 3
+)
+
+var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
+// BuildSearchText returns the value of booking's search_text column.
+func BuildSearchText(booking *model.Booking) string {
+	values := append([]string{booking.Reference, booking.TravelerFirstName}, booking.ParticipantNames...)
+	return strings.Join(splitSearchTerms(strings.Join(values, " ")), " ")
+}
+
+func splitSearchTerms(text string) []string {
+	return lo.Uniq(strings.Fields(textfold.Fold(text)))
+}
+
+// newSearchCondition matches the bookings that contain every term of searchText, or whose reference
+// it is. It returns nil when searchText is blank.
+func newSearchCondition(searchText string) clause.Expression {
+	terms := splitSearchTerms(searchText)
+	if len(terms) == 0 {
+		return nil
+	}
+	condition := clause.And(lo.Map(terms, func(term string, _ int) clause.Expression { return newTermCondition(term) })...)
+	if reference, isValid := parseCode(searchText, referenceLength); isValid {
+		return gorm.Expr("(? OR ?)", condition, newTermCondition(strings.ToLower(reference)))
+	}
+	return condition
+}
+
+// newTermCondition matches term anywhere. A term shorter than a trigram matches only the start of a
+// word, which the index can answer; caseless scripts are exempt, since 민준 must find 김민준.
+func newTermCondition(term string) clause.Expression {
+	isCaseless := strings.ContainsFunc(term, func(character rune) bool { return unicode.Is(unicode.Lo, character) })
+	if utf8.RuneCountInString(term) < trigramLength && !isCaseless {
+		term = " " + term
+	}
+	return gorm.Expr(searchCondition, "%"+wildcardEscaper.Replace(term)+"%")
+}
