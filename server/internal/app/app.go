@@ -92,6 +92,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		Partners:             &partner.Service{Store: store},
 		Mail:                 &mail.Service{Store: store, Auth: authService, Sender: dependencies.MailSender, Logger: dependencies.Logger, PublicURL: settings.PublicURL},
 		NotificationSettings: &notification.SettingsService{Store: store},
+		TravelerOutbox:       &notification.TravelerOutbox{Store: store},
 		Bookings:             &booking.Service{Store: store},
 		Chat:                 &chat.Service{Store: store},
 		Offerings:            &offering.Service{Store: store, Photos: photos, Logger: dependencies.Logger},

@@ -10,6 +10,10 @@ import (
 // listJobs returns the periodic jobs. In this order, one pass finishes the work that earlier jobs queue.
 func listJobs(services *httpapi.Server) []jobs.Job {
 	return []jobs.Job{
+		{Name: "decline_expired_requests", Interval: time.Minute, Run: services.Bookings.DeclineExpiredRequests},
+		{Name: "warn_about_expiring_requests", Interval: time.Minute, Run: services.Bookings.WarnAboutExpiringRequests},
+		{Name: "complete_checked_in_bookings", Interval: time.Minute, Run: services.Bookings.CompleteCheckedInBookings},
+		{Name: "mark_no_shows", Interval: time.Minute, Run: services.Bookings.MarkNoShows},
 		{Name: "close_expired_threads", Interval: time.Minute, Run: services.Chat.CloseExpiredThreads},
 		{Name: "complete_ended_sessions", Interval: time.Minute, Run: services.Sessions.CompleteEndedSessions},
 		{Name: "delete_expired_credentials", Interval: 10 * time.Minute, Run: services.Auth.DeleteExpiredCredentials},

@@ -37,6 +37,7 @@ type Server struct {
 	Partners             *partner.Service
 	Mail                 *mail.Service
 	NotificationSettings *notification.SettingsService
+	TravelerOutbox       *notification.TravelerOutbox
 	Bookings             *booking.Service
 	Chat                 *chat.Service
 	Offerings            *offering.Service
