@@ -7,10 +7,13 @@ import (
 
 	"github.com/google/uuid"
 
+	"daymark/server/internal/calendar"
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
+	"daymark/server/internal/notification"
 	"daymark/server/internal/openapi"
 	"daymark/server/internal/partner"
+	"daymark/server/internal/photo"
 )
 
 // erasureDelay is how long a deletion request can be withdrawn.
@@ -18,7 +21,10 @@ const erasureDelay = 30 * 24 * time.Hour
 
 // Service reads, exports and deletes accounts.
 type Service struct {
-	Store *database.Store
+	Store                *database.Store
+	Photos               *photo.Store
+	Calendar             *calendar.Service
+	NotificationSettings *notification.SettingsService
 }
 
 // GetAccount returns the account of userID with its profile, if it has one.
@@ -34,8 +40,6 @@ func (s *Service) GetAccount(ctx context.Context, userID uuid.UUID) (openapi.Acc
 		return account, result.Error
 	}
 	account.Profile = new(partner.NewProfileView(profile))
-	if profile.DeletionRequestedAt != nil {
-		account.ErasureAt = new(profile.DeletionRequestedAt.Add(erasureDelay))
-	}
+	account.ErasureAt = calculateErasureTime(profile)
 	return account, nil
 }

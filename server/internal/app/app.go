@@ -82,23 +82,25 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 
+	notificationSettings := &notification.SettingsService{Store: store}
+	calendarService := &calendar.Service{Store: store, PublicURL: settings.PublicURL}
 	services := &httpapi.Server{
 		Config:               settings,
 		Logger:               dependencies.Logger,
 		Store:                store,
 		Auth:                 authService,
 		RateLimiter:          rateLimiter,
-		Accounts:             &account.Service{Store: store},
+		Accounts:             &account.Service{Store: store, Photos: photos, Calendar: calendarService, NotificationSettings: notificationSettings},
 		Partners:             &partner.Service{Store: store},
 		Mail:                 &mail.Service{Store: store, Auth: authService, Sender: dependencies.MailSender, Logger: dependencies.Logger, PublicURL: settings.PublicURL},
-		NotificationSettings: &notification.SettingsService{Store: store},
+		NotificationSettings: notificationSettings,
 		TravelerOutbox:       &notification.TravelerOutbox{Store: store},
 		Bookings:             &booking.Service{Store: store},
 		Chat:                 &chat.Service{Store: store},
 		Offerings:            &offering.Service{Store: store, Photos: photos, Logger: dependencies.Logger},
 		Photos:               photos,
 		Sessions:             &session.Service{Store: store},
-		Calendar:             &calendar.Service{Store: store, PublicURL: settings.PublicURL},
+		Calendar:             calendarService,
 		Home:                 &home.Service{Store: store},
 		Earnings:             &earnings.Service{Store: store},
 		Settlements:          &settlement.Service{Store: store},
