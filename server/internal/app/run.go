@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/sync/errgroup"
 
+	"daymark/server/internal/geo"
 	"daymark/server/internal/jobs"
 )
 
@@ -29,6 +30,7 @@ func (a *App) Run(ctx context.Context) error {
 		IdleTimeout:       idleTimeout,
 	}
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(geo.LoadData)
 	group.Go(func() error {
 		a.dependencies.Logger.Info("listening", "address", server.Addr)
 		if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
