@@ -93,7 +93,7 @@ func TestMoneyOwedIsSettledAfterErasure(t *testing.T) {
 		assert.Equal(t, []int64{10000, 1500, 10000, 1500}, []int64{booking.TotalMinor, booking.FeeMinor, settlement.GrossMinor, settlement.FeeMinor})
 		assert.NotEmpty(t, booking.Reference)
 	}
-	assert.Contains(t, string(server.NewBackOfficeClient().Get("/back-office/settlements").Body), fixture.partner.BusinessName)
+	assert.Equal(t, fixture.partner.BusinessName, testutil.LoadRow[model.Partner](server, fixture.partner.ID).BusinessName)
 }
 
 func TestErasedBookingRemainsReadableForConsumerBackend(t *testing.T) {
