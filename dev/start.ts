@@ -9,12 +9,13 @@ import { checkDatabase, checkRedis, getDatabaseName } from './backend/database';
 import { markSeedComplete, prepareDevDatabase } from './backend/devDatabase';
 import { buildGoServer, startGoServer } from './backend/goServer';
 import { startMailSink } from './backend/mailSink';
-import { isListening } from './backend/network';
+import { isListening, listenOnLoopback } from './backend/network';
 import { stopAllProcesses } from './backend/processes';
 import { DATA_DIRECTORY, DATABASE_URL, getPort, getPublicHost, LOOPBACK_ADDRESS } from './backend/settings';
 import type { PortVariable } from './backend/settings';
 import { DEMO_CREDENTIALS } from './credentials';
 import { startPhoneBundler, startPreviewBundler } from './expo';
+import { createDevPage } from './page/devPage';
 import { seedDemoAccount } from './seed/seed';
 import { waitUntil } from './waitUntil';
 
@@ -70,6 +71,7 @@ async function startBackend(port: number, publicHost: string, shouldReset: boole
     await seedDemoAccount(platform);
     await markSeedComplete();
   }
+  await listenOnLoopback(createDevPage(platform, mailSink), devPagePort);
   return `http://${LOOPBACK_ADDRESS}:${devPagePort}`;
 }
 
