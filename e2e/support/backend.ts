@@ -1,20 +1,18 @@
 import type { ChildProcess } from 'node:child_process';
-import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import type { Schemas } from '@/lib/api/types';
+import { Partner } from '../../dev/api/partner';
 import { Platform } from '../../dev/api/platform';
-import { createDatabase, dropDatabase, getDatabaseUrl, withAdminConnection } from '../../dev/backend/database';
+import { getDatabaseUrl } from '../../dev/backend/database';
 import { startGoServer } from '../../dev/backend/goServer';
 import { type MailMessage, type MailSink, startMailSink } from '../../dev/backend/mailSink';
 import { findFreePort } from '../../dev/backend/network';
 import { stopProcess } from '../../dev/backend/processes';
 import { LOOPBACK_ADDRESS } from '../../dev/backend/settings';
-import { seedDemoAccount } from '../../dev/seed/seed';
-import { waitUntil } from '../../dev/waitUntil';
-import type { Schemas } from '@/lib/api/types';
-import { Partner } from '../../dev/api/partner';
 import { PROFILE } from '../../dev/seed/catalog';
-import { getRunId, getRunPath } from './run';
+import { waitUntil } from '../../dev/waitUntil';
+import { getPhotoDirectory, type Storage } from './storage';
 
 const MAIL_TIMEOUT_MS = 15_000;
 
@@ -24,23 +22,18 @@ export class Backend extends Platform {
   private server?: ChildProcess;
 
   private constructor(
-    readonly databaseName: string,
+    readonly storage: Storage,
     private readonly port: number,
     readonly mailSink: MailSink,
   ) {
     super(`http://${LOOPBACK_ADDRESS}:${port}`);
-    this.logPath = getRunPath(databaseName, 'server.log');
+    this.logPath = path.join(storage.directory, 'server.log');
   }
 
-  /** Starts a backend that is empty, or a copy of the stopped one whose database is `templateName`. */
-  static async create(templateName?: string, databaseName = createDatabaseName()): Promise<Backend> {
-    await createDatabase(databaseName, templateName);
-    const photoDirectory = getRunPath(databaseName, 'photos');
-    await mkdir(photoDirectory, { recursive: true });
-    if (templateName) await cp(getRunPath(templateName, 'photos'), photoDirectory, { recursive: true });
-
+  /** Starts a backend on `storage`, which `createStorage` has made. */
+  static async start(storage: Storage): Promise<Backend> {
     const mailSink = await startMailSink(0);
-    const backend = new Backend(databaseName, await findFreePort(), mailSink);
+    const backend = new Backend(storage, await findFreePort(), mailSink);
     await backend.startServer();
     return backend;
   }
@@ -48,11 +41,11 @@ export class Backend extends Platform {
   /** Starts the server on the same port and data, with its clock at the real time. */
   async startServer(): Promise<void> {
     this.server = await startGoServer({
-      databaseUrl: getDatabaseUrl(this.databaseName),
+      databaseUrl: getDatabaseUrl(this.storage.databaseName),
       port: this.port,
       smtpPort: this.mailSink.port,
       publicHost: LOOPBACK_ADDRESS,
-      photoDirectory: getRunPath(this.databaseName, 'photos'),
+      photoDirectory: getPhotoDirectory(this.storage),
       logPath: this.logPath,
     });
   }
@@ -88,24 +81,4 @@ export class Backend extends Platform {
     };
     return waitUntil(`${recipient} has an e-mail whose subject matches ${subject}`, findMessage, MAIL_TIMEOUT_MS);
   }
-}
-
-function createDatabaseName(): string {
-  return `${getRunId()}_${randomBytes(4).toString('hex')}`;
-}
-
-/** Returns the name of a database that holds the demo account. The first caller in a run seeds it. */
-export async function getSeededTemplate(): Promise<string> {
-  const templateName = `${getRunId()}_seeded`;
-  const markerPath = getRunPath(templateName, 'complete');
-  await withAdminConnection(async (client) => {
-    // Other workers wait here; closing the connection releases the lock.
-    await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
-    if (existsSync(markerPath)) return;
-    await dropDatabase(templateName);
-    const backend = await Backend.create(undefined, templateName);
-    await seedDemoAccount(backend).finally(() => backend.close());
-    await writeFile(markerPath, '');
-  });
-  return templateName;
 }

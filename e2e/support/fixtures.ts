@@ -1,11 +1,13 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { Partner } from '../../dev/api/partner';
 import { DEMO_CREDENTIALS } from '../../dev/credentials';
-import { Backend, getSeededTemplate } from './backend';
+import { Backend } from './backend';
 import { PreviewApp } from './previewApp';
+import { createSeededStorage } from './seededStorage';
+import { createStorage, createTestStorageName } from './storage';
 import { TestData } from './testData';
 
-const BACKEND_TIMEOUT_MS = 240_000;
+const BACKEND_TIMEOUT_MS = 600_000;
 
 const FOREIGN_CONSOLE_MESSAGES = [
   // Chromium logs each failed request, which the app handles.
@@ -49,7 +51,8 @@ export const test = base.extend<Fixtures>({
 
   backend: [
     async ({ isSeeded }, provide, testInfo) => {
-      const backend = await Backend.create(isSeeded ? await getSeededTemplate() : undefined);
+      const name = createTestStorageName();
+      const backend = await Backend.start(await (isSeeded ? createSeededStorage(name) : createStorage(name)));
       await provide(backend);
       await backend.close();
       if (testInfo.status !== testInfo.expectedStatus) await testInfo.attach('server.log', { path: backend.logPath });

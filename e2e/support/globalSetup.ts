@@ -1,16 +1,22 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import express from 'express';
-import { checkDatabase, checkRedis, dropDatabase, withAdminConnection } from '../../dev/backend/database';
+import { checkDatabase, checkRedis } from '../../dev/backend/database';
 import { buildGoServer } from '../../dev/backend/goServer';
 import { listenOnLoopback } from '../../dev/backend/network';
 import { getPort, LOOPBACK_ADDRESS } from '../../dev/backend/settings';
 import { exportPreview } from '../../dev/expo';
-import { getRunId, getRunPath } from './run';
+import { deleteStorage, getRunId, listStorages } from './storage';
+
+function getPreviewDirectory(): string {
+  return path.join(tmpdir(), `${getRunId()}_preview`);
+}
 
 async function servePreview(): Promise<void> {
-  const outputDirectory = getRunPath('preview');
+  const outputDirectory = getPreviewDirectory();
   // Each test replaces this API address with that of its own server.
   await exportPreview(outputDirectory, `http://${LOOPBACK_ADDRESS}:${getPort('API_PORT')}`);
   const server = createServer(express().use(express.static(outputDirectory))).unref();
@@ -18,11 +24,8 @@ async function servePreview(): Promise<void> {
 }
 
 async function deleteRunData(): Promise<void> {
-  const { rows } = await withAdminConnection((client) =>
-    client.query<{ datname: string }>('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [getRunId()]),
-  );
-  await Promise.all(rows.map((row) => dropDatabase(row.datname)));
-  await rm(getRunPath(), { recursive: true, force: true });
+  await Promise.all((await listStorages(getRunId())).map(deleteStorage));
+  await rm(getPreviewDirectory(), { recursive: true, force: true });
 }
 
 /** Builds the server and, unless PREVIEW_URL names a running preview, the preview. Returns the teardown. */
@@ -30,7 +33,6 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   await checkDatabase();
   await checkRedis();
   process.env.E2E_RUN_ID = `daymark_e2e_${randomBytes(4).toString('hex')}`;
-  await mkdir(getRunPath());
   await Promise.all([buildGoServer(), process.env.PREVIEW_URL ? undefined : servePreview()]);
   return deleteRunData;
 }
