@@ -3,7 +3,6 @@ package booking_test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -13,32 +12,6 @@ import (
 	"daymark/server/internal/openapi"
 	"daymark/server/internal/testutil"
 )
-
-type bookingFixture struct {
-	server  *testutil.Server
-	partner testutil.Partner
-	session model.Session
-	booking model.Booking
-	path    string
-}
-
-// createBookingFixture stores one booking of 2 participants in a session that starts in 48 hours.
-func createBookingFixture(t *testing.T, status openapi.BookingStatus) bookingFixture {
-	t.Helper()
-	server := testutil.NewServer(t)
-	partner := server.CreatePartner()
-	session := server.CreateSession(server.CreateOffering(partner), testutil.StartTime.Add(48*time.Hour))
-	booking := server.CreateBooking(session, status)
-	return bookingFixture{server, partner, session, booking, "/bookings/" + booking.ID.String()}
-}
-
-func (f bookingFixture) loadStatus() openapi.BookingStatus {
-	return testutil.LoadRow[model.Booking](f.server, f.booking.ID).Status
-}
-
-func (f bookingFixture) loadBookedCount() int {
-	return testutil.LoadRow[model.Session](f.server, f.session.ID).BookedCount
-}
 
 func TestAcceptConfirmsAndRecordsActivity(t *testing.T) {
 	t.Parallel()
