@@ -66,7 +66,7 @@ func WriteBookingsCSV(output io.Writer, filter *gorm.DB) error {
 	if err := writer.Write(csvHeader); err != nil {
 		return err
 	}
-	query := filter.Table("bookings").Joins("JOIN offerings o ON o.id = bookings.offering_id").Select(`
+	query := filter.Table("bookings").Joins("JOIN offerings o ON o.id = bookings.offering_id AND o.partner_id = bookings.partner_id").Select(`
 		bookings.id, bookings.starts_at, bookings.reference, bookings.local_date, o.title AS offering_title,
 		bookings.traveler_first_name, bookings.participants, bookings.currency, bookings.total_minor,
 		bookings.fee_minor, bookings.settlement_id`)

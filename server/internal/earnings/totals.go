@@ -45,7 +45,7 @@ func listStatusTotals(db *gorm.DB, partner model.Partner, firstMonth, lastMonth 
 func listOfferingTotals(db *gorm.DB, partner model.Partner, month time.Time) ([]openapi.OfferingTotal, error) {
 	totals := []openapi.OfferingTotal{}
 	err := selectTotals(db, partner, "t.offering_id, t.currency, o.title, o.thumbnail_url").
-		Joins("JOIN offerings o ON o.id = t.offering_id").
+		Joins("JOIN offerings o ON o.id = t.offering_id AND o.partner_id = t.partner_id").
 		Where("t.month = ? AND t.status = ?", month, openapi.BookingStatusCompleted).
 		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder+", net_minor DESC, t.offering_id", partner.Currency)}).
 		Find(&totals).Error

@@ -17,8 +17,7 @@ type settledBooking struct {
 	SettlementID uuid.UUID
 }
 
-// NewView returns row as the API shows it, without bookingIds.
-func NewView(row model.Settlement) openapi.Settlement {
+func newView(row model.Settlement) openapi.Settlement {
 	return openapi.Settlement{
 		ID:            row.ID,
 		PartnerID:     row.PartnerID,
@@ -43,7 +42,7 @@ func (s *Service) loadView(ctx context.Context, row model.Settlement, includeBoo
 
 // loadViews adds bookingIds unless includeBookingIDs is false; nil means true.
 func (s *Service) loadViews(ctx context.Context, rows []model.Settlement, includeBookingIDs *bool) ([]openapi.Settlement, error) {
-	views := lo.Map(rows, func(row model.Settlement, _ int) openapi.Settlement { return NewView(row) })
+	views := lo.Map(rows, func(row model.Settlement, _ int) openapi.Settlement { return newView(row) })
 	if !lo.FromPtrOr(includeBookingIDs, true) {
 		return views, nil
 	}
