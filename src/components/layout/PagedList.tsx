@@ -1,0 +1,64 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '@/components/states/QueryContent';
+import { spacing } from '@/constants/theme';
+import type { Page } from '@/lib/api/types';
+import type { PagedQuery } from '@/lib/query/pagination';
+
+import { useScrollProps } from './useScrollProps';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent' | 'ItemSeparatorComponent'> {
+  query: PagedQuery<Page<Item>>;
+  /** Rows are recycled: key any component that holds state by the item's id. */
+  renderItem(item: Item, index: number, items: Item[]): ReactElement;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A Screen's body for a virtualized list, with its states, pull to refresh and further pages on scroll. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  skeleton,
+  emptyState,
+  ...listProps
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  return (
+    <FlashList
+      {...useScrollProps(query)}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderItem(item, index, items)}
+      keyboardDismissMode="on-drag"
+      // A new first row must be seen, not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      ItemSeparatorComponent={CardGap}
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} /> : null
+      }
+      {...listProps}
+    />
+  );
+}
+
+function CardGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  gap: { height: spacing.md },
+  spinner: { padding: spacing.lg },
+});

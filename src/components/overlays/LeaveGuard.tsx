@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+/** Asks before the screen is left by the back button, a swipe or a navigation call. */
+export function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      title={t('common.unsaved.title')}
+      message={t('common.unsaved.message')}
+      confirmLabel={t('common.unsaved.discard')}
+      dismissLabel={t('common.unsaved.keepEditing')}
+      isDestructive
+      requiresConnection={false}
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+}

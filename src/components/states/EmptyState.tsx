@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
+import { Text } from '@/components/Text';
+import { spacing } from '@/constants/theme';
+
+interface Props extends PropsWithChildren {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+}
+
+/** Its children are the buttons for the next action. */
+export function EmptyState({ illustration, title, message, children }: Props): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="section" style={styles.centered}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.centered}>
+          {message}
+        </Text>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  texts: { gap: spacing.xs, maxWidth: 320 },
+  centered: { textAlign: 'center' },
+  actions: { minWidth: 200, gap: spacing.sm },
+});

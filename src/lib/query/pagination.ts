@@ -1,0 +1,33 @@
+import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import type { Page } from '@/lib/api/types';
+
+export type PagedQuery<P extends Page<unknown>> = UseInfiniteQueryResult<InfiniteData<P>>;
+
+const MAX_PAGE_SIZE = 200;
+
+export function usePagedQuery<P extends Page<unknown>>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<P>,
+): PagedQuery<P> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor ?? undefined,
+  });
+}
+
+/** Reads a whole list, for the few screens that need all of it offline. */
+export async function fetchAllPages<Item>(
+  fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,67 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/form/FormError';
+import { PasswordField } from '@/components/form/PasswordField';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { spacing } from '@/constants/theme';
+import { useApiForm } from '@/lib/form/useApiForm';
+import type { ScreenProps } from '@/navigation/types';
+import { useAuthStore } from '@/stores/authStore';
+
+import { AuthLayout } from './components/AuthLayout';
+import { EmailField } from './components/EmailField';
+import { credentialsSchema } from './formSchema';
+import { signIn } from './queries';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const passwordRef = useRef<TextInput>(null);
+  const hasExpired = useAuthStore((state) => state.status === 'signedOut' && state.reason === 'expired');
+  const form = useApiForm({
+    initialValues: { email: '', password: '' },
+    validationSchema: credentialsSchema,
+    onSubmit: signIn,
+  });
+  const { email } = form.values;
+
+  return (
+    <AuthLayout form={form} tagline={t('auth.signIn.tagline')}>
+      <Text role="heading" variant="headline">
+        {t('auth.signIn.title')}
+      </Text>
+      {hasExpired && <Notice tone="info" message={t('auth.signIn.expired')} />}
+      <EmailField returnKeyType="next" onSubmitEditing={() => passwordRef.current?.focus()} />
+      <PasswordField
+        ref={passwordRef}
+        name="password"
+        label={t('auth.password')}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+        accessory={
+          <Button
+            variant="link"
+            label={t('auth.signIn.forgotPassword')}
+            onPress={() => navigation.navigate('ForgotPassword', { email })}
+            style={styles.forgotLink}
+          />
+        }
+      />
+      <FormError />
+      <Button label={t('auth.signIn.title')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        variant="secondary"
+        label={t('auth.signIn.createAccount')}
+        onPress={() => navigation.navigate('CreateAccount', { email })}
+      />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotLink: { marginVertical: -spacing.md },
+});

@@ -1,0 +1,7 @@
+import { callApi } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+import { storeTokens } from '@/stores/authStore';
+
+export async function signIn(credentials: Schemas['Credentials']): Promise<void> {
+  await storeTokens(await callApi('post', '/auth/login', { body: credentials }));
+}

@@ -1,0 +1,51 @@
+import { createBookingFixture } from '@test/fixtures';
+import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+
+async function openPendingBooking() {
+  const booking = createBookingFixture();
+  const context = await renderApp({ state: { bookings: [booking] } });
+  await pressTab(/^Bookings/);
+  await screen.findByText('Hannah · 4 guests');
+  return { ...context, booking };
+}
+
+test('an accepted request leaves the Pending tab', async () => {
+  await openPendingBooking();
+
+  await pressButton('Accept Hannah');
+
+  expect(await screen.findByText('No requests waiting')).toBeVisible();
+});
+
+test('a decline without a reason is blocked', async () => {
+  const { booking } = await openPendingBooking();
+
+  await pressButton('Decline Hannah');
+  await pressButton('Decline request');
+
+  expect(await screen.findByText('Fill this in to continue.')).toBeVisible();
+  expect(booking.status).toBe('pending');
+});
+
+test('a failed decline keeps the typed reason for the retry', async () => {
+  const { server, booking } = await openPendingBooking();
+  server.failNextRequest(`POST /bookings/${booking.id}/decline`);
+
+  await pressButton('Decline Hannah');
+  await typeText('Reason', 'The boat is being repaired');
+  await pressButton('Decline request');
+  await pressButton('Try again');
+
+  expect(await screen.findByText('No requests waiting')).toBeVisible();
+  expect(booking.declineReason).toBe('The boat is being repaired');
+});
+
+test('offline, the list stays and Accept is disabled', async () => {
+  const { setOnline } = await openPendingBooking();
+
+  setOnline(false);
+
+  expect(await screen.findByText('You’re offline.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Accept Hannah' })).toBeDisabled();
+});

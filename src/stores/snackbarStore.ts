@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+interface SnackbarOptions {
+  onRetry?(): void;
+}
+
+interface SnackbarState extends SnackbarOptions {
+  /** Distinguishes two snackbars with the same message. */
+  id: number;
+  message: string | null;
+}
+
+export const useSnackbarStore = create<SnackbarState>(() => ({ id: 0, message: null }));
+
+export function showSnackbar(message: string, { onRetry }: SnackbarOptions = {}): void {
+  useSnackbarStore.setState(({ id }) => ({ id: id + 1, message, onRetry }));
+}
+
+export function hideSnackbar(): void {
+  useSnackbarStore.setState({ message: null, onRetry: undefined });
+}

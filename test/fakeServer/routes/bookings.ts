@@ -1,0 +1,44 @@
+import { Router } from 'express';
+
+import type { Schemas } from '@/lib/api/types';
+
+import { createPage } from '../pagination';
+import { findById, ProblemError } from '../problem';
+import type { FakeState } from '../state';
+
+const TAB_STATUSES: Record<string, Schemas['BookingStatus'][]> = {
+  pending: ['pending'],
+  confirmed: ['confirmed'],
+  past: ['completed', 'no_show'],
+  cancelled: ['declined', 'cancelled_by_traveler', 'cancelled_by_partner'],
+};
+
+const EQUALITY_FILTERS = ['status', 'offeringId', 'sessionId', 'settlementId', 'currency'] as const;
+
+export function createBookingRoutes(state: FakeState) {
+  const applyAction = (id: string, action: Schemas['BookingAction'], changes: Partial<Schemas['Booking']>) => {
+    const booking = findById(state.bookings, id);
+    if (booking.status === changes.status) return booking;
+    if (!booking.allowedActions.includes(action)) throw new ProblemError(409, 'invalid_transition');
+    return Object.assign(booking, { allowedActions: [] }, changes);
+  };
+
+  return Router()
+    .get('/bookings', (request, response) => {
+      const query = request.query as Record<string, string | undefined>;
+      const bookings = state.bookings.filter(
+        (booking) =>
+          (!query.tab || TAB_STATUSES[query.tab]?.includes(booking.status)) &&
+          EQUALITY_FILTERS.every((name) => !query[name] || booking[name] === query[name]) &&
+          (!query.from || booking.localDate >= query.from) &&
+          (!query.to || booking.localDate <= query.to),
+      );
+      response.json(createPage(bookings, request));
+    })
+    .post('/bookings/:id/accept', ({ params }, response) =>
+      response.json(applyAction(params.id, 'accept', { status: 'confirmed', allowedActions: ['cancel'] })),
+    )
+    .post('/bookings/:id/decline', ({ params, body }, response) =>
+      response.json(applyAction(params.id, 'decline', { status: 'declined', declineReason: body.reason })),
+    );
+}

@@ -1,0 +1,22 @@
+import { Router } from 'express';
+
+import { ProblemError } from '../problem';
+import type { FakeState } from '../state';
+import type { TokenIssuer } from '../tokens';
+import { createAccountRoutes } from './account';
+import { createAuthRoutes } from './auth';
+import { createBookingRoutes } from './bookings';
+import { createHomeRoutes } from './home';
+
+export function createRoutes(state: FakeState, tokens: TokenIssuer) {
+  return Router()
+    .get('/healthz', (_request, response) => response.sendStatus(204))
+    .use(createAuthRoutes(state, tokens))
+    .use((request, _response, next) => {
+      const accessToken = request.headers.authorization?.replace('Bearer ', '') ?? '';
+      next(tokens.accessTokens.has(accessToken) ? undefined : new ProblemError(401, 'unauthorized'));
+    })
+    .use(createAccountRoutes(state))
+    .use(createBookingRoutes(state))
+    .use(createHomeRoutes(state));
+}
