@@ -10,6 +10,7 @@ import (
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"daymark/server/internal/auth"
+	"daymark/server/internal/openapi"
 )
 
 // checkOrigin accepts the API's own host name. React Native derives Origin from the URL that it opens,
@@ -29,10 +30,10 @@ func haveSameHostname(firstURL, secondURL string) bool {
 	return firstErr == nil && secondErr == nil && strings.EqualFold(first.Hostname(), second.Hostname())
 }
 
-// handleHandshake refuses with an ErrorCode as the error's message.
+// handleHandshake refuses with an ErrorCode as the error's message, and a SocketAck as its data.
 func (s *Server) handleHandshake(client *socket.Socket, next func(*socket.ExtendedError)) {
 	if code := s.runOperation("handshake", func(ctx context.Context) error { return s.acceptSocket(ctx, client) }); code != nil {
-		next(socket.NewExtendedError(string(*code), nil))
+		next(socket.NewExtendedError(string(*code), openapi.SocketAck{Code: code}))
 		return
 	}
 	next(nil)

@@ -2,7 +2,6 @@ package testutil
 
 import (
 	"encoding/json"
-	"net/http"
 	"testing"
 	"time"
 
@@ -17,8 +16,10 @@ import (
 
 const (
 	// socketTimeout only ends a test that would otherwise hang.
-	socketTimeout       = 20 * time.Second
-	socketEventCapacity = 4096
+	socketTimeout        = 20 * time.Second
+	socketEventCapacity  = 4096
+	transportOpenTimeout = 2 * time.Second
+	maxDialCount         = 5
 )
 
 // Socket is a Socket.IO client that does not reconnect.
@@ -37,19 +38,31 @@ type socketEvent struct {
 // ConnectSocket connects as partner on a new device.
 func (s *Server) ConnectSocket(partner Partner) *Socket {
 	s.t.Helper()
-	socket, err := s.DialSocket(s.CreateTokens(*partner.AuthUserID).AccessToken, nil)
+	socket, err := s.DialSocket(s.CreateTokens(*partner.AuthUserID).AccessToken)
 	require.NoError(s.t, err)
 	return socket
 }
 
 // DialSocket performs a handshake. The error of a refused one has the ErrorCode as its text.
-func (s *Server) DialSocket(accessToken string, header http.Header) (*Socket, error) {
+func (s *Server) DialSocket(accessToken string) (socket *Socket, err error) {
+	s.t.Helper()
+	// The client library dials before it adds its listeners, so under load it can miss the transport's
+	// open event and time out. The server has seen no token by then, which makes a retry safe.
+	for range maxDialCount {
+		if socket, err = s.dialSocketOnce(accessToken); err == nil || err.Error() != "timeout" {
+			break
+		}
+	}
+	return socket, err
+}
+
+func (s *Server) dialSocketOnce(accessToken string) (*Socket, error) {
 	s.t.Helper()
 	options := socketclient.DefaultOptions()
 	options.SetTransports(types.NewSet(socketclient.WebSocket))
 	options.SetAutoConnect(false)
 	options.SetReconnection(false)
-	options.SetExtraHeaders(header)
+	options.SetTimeout(transportOpenTimeout)
 	options.SetAuth(map[string]any{"token": accessToken})
 	client := socketclient.NewManager(s.URL, options).Socket("/", options)
 	socket := &Socket{t: s.t, client: client, events: make(chan socketEvent, socketEventCapacity), disconnected: make(chan struct{})}
