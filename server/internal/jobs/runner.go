@@ -37,12 +37,11 @@ func (r *Runner) Run(ctx context.Context) error {
 	}
 	options.DialTimeout, options.DialerRetries = redisDialTimeout, 1
 	client := redis.NewClient(options)
-	defer client.Close()
 
 	logger := newQueueLogger(ctx, r.Logger)
 	scheduler, err := r.newScheduler(client, logger)
 	if err != nil {
-		return err
+		return errors.Join(err, client.Close())
 	}
 	worker := asynq.NewServerFromRedisClient(client, asynq.Config{
 		// Each job occupies at most one worker, so a slow job cannot delay the others.
@@ -62,14 +61,26 @@ func (r *Runner) Run(ctx context.Context) error {
 	if err = errors.Join(worker.Start(handlers), scheduler.Start()); err == nil {
 		<-ctx.Done()
 	}
-
-	// asynq's clean-up retries each command; closing the client ends that when Redis is unreachable.
-	defer time.AfterFunc(shutdownTimeout, func() { _ = client.Close() }).Stop()
-	var group sync.WaitGroup
-	group.Go(scheduler.Shutdown)
-	group.Go(worker.Shutdown)
-	group.Wait()
+	stopQueue(scheduler, worker, client)
 	return err
+}
+
+// stopQueue waits at most shutdownTimeout, because asynq's clean-up retries each command while Redis is
+// unreachable. The client is closed last: asynq's subscriber does not handle a closed client.
+func stopQueue(scheduler *asynq.Scheduler, worker *asynq.Server, client *redis.Client) {
+	stopped := make(chan struct{})
+	go func() {
+		defer close(stopped)
+		defer client.Close()
+		var group sync.WaitGroup
+		group.Go(scheduler.Shutdown)
+		group.Go(worker.Shutdown)
+		group.Wait()
+	}()
+	select {
+	case <-stopped:
+	case <-time.After(shutdownTimeout):
+	}
 }
 
 func (r *Runner) newScheduler(client *redis.Client, logger *queueLogger) (*asynq.Scheduler, error) {
