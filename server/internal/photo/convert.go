@@ -47,7 +47,8 @@ func ConvertImage(ctx context.Context, source *io.SectionReader) (Renditions, er
 	if err != nil {
 		return Renditions{}, err
 	}
-	weight := max(header.decodedByteCount, decodeBudgetBytes/maxConcurrentDecodes)
+	// Resizing takes about as much memory again as the decoded pixels.
+	weight := min(max(2*header.decodedByteCount, decodeBudgetBytes/maxConcurrentDecodes), decodeBudgetBytes)
 	if err := decodeBudget.Acquire(ctx, weight); err != nil {
 		return Renditions{}, err
 	}

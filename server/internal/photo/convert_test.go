@@ -46,7 +46,9 @@ func insertExif(content []byte, order binary.AppendByteOrder, orientation uint16
 func createFrameHeader(t *testing.T, marker byte, width, height uint16) []byte {
 	t.Helper()
 	content := encodeMarkedJPEG(t, 16, 16)
-	frame := content[bytes.Index(content, []byte{markerPrefix, markerBaselineFrame}):]
+	frameOffset := bytes.Index(content, []byte{markerPrefix, markerBaselineFrame})
+	require.Positive(t, frameOffset)
+	frame := content[frameOffset:]
 	frame[1] = marker
 	binary.BigEndian.PutUint16(frame[5:], height)
 	binary.BigEndian.PutUint16(frame[7:], width)
