@@ -44,8 +44,11 @@ CREATE INDEX ON bookings (session_id);
 CREATE INDEX ON bookings (response_deadline_at) WHERE status = 'pending';
 CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
 -- Every search reads the whole pending list, so its limit (in kB) is far below the default of 4096.
+-- The predicate keeps the planner from choosing this index for queries that filter on status only.
 CREATE INDEX bookings_search_idx ON bookings USING gin (partner_id, status, (' ' || search_text) gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256);
+    WITH (gin_pending_list_limit = 256) WHERE search_text <> '';
+-- The planner ignores a partial index's statistics, and needs these to tell common terms from rare ones.
+CREATE STATISTICS bookings_search_statistics ON (' ' || search_text) FROM bookings;
 
 CREATE TABLE booking_events (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -21,12 +21,6 @@ func (f sessionFixture) runJobsAt(t *testing.T, now time.Time) {
 	}
 }
 
-// disableEmail leaves the tests independent of a mail server.
-func (f sessionFixture) disableEmail(t *testing.T) {
-	t.Helper()
-	require.NoError(t, f.server.DB.Exec("UPDATE partners SET notify_expiring_requests = false").Error)
-}
-
 func TestJobChangesStatusOnceWhenDue(t *testing.T) {
 	t.Parallel()
 	cases := []struct {
@@ -43,7 +37,6 @@ func TestJobChangesStatusOnceWhenDue(t *testing.T) {
 		t.Run(string(testCase.target), func(t *testing.T) {
 			t.Parallel()
 			fixture := createBookingFixture(t, testCase.source, testCase.options...)
-			fixture.disableEmail(t)
 			fixture.runJobsAt(t, testCase.dueAt.Add(-time.Second))
 			require.Equal(t, testCase.source, fixture.loadStatus())
 

@@ -14,9 +14,9 @@ import (
 )
 
 const (
-	// searchCondition uses the expression of the trigram index. The leading space lets a pattern match
-	// the start of the first word.
-	searchCondition = "' ' || search_text LIKE ?"
+	// searchCondition uses the predicate and expression of the trigram index. The leading space lets a
+	// pattern match the start of the first word.
+	searchCondition = "(search_text <> '' AND ' ' || search_text LIKE ?)"
 	trigramLength   = 3
 )
 
@@ -25,7 +25,21 @@ var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 // BuildSearchText returns the value of booking's search_text column.
 func BuildSearchText(booking *model.Booking) string {
 	values := append([]string{booking.Reference, booking.TravelerFirstName}, booking.ParticipantNames...)
-	return strings.Join(splitSearchTerms(strings.Join(values, " ")), " ")
+	terms := splitSearchTerms(strings.Join(values, " "))
+	return strings.Join(lo.Uniq(append(terms, lo.FlatMap(terms, listCaselessBigrams)...)), " ")
+}
+
+// listCaselessBigrams supports scripts that put no space between names: 민준 must find 김민준, but a
+// term that short matches only the start of a word.
+func listCaselessBigrams(term string, _ int) []string {
+	var bigrams []string
+	characters := []rune(term)
+	for index := 1; index < len(characters); index++ {
+		if unicode.Is(unicode.Lo, characters[index]) {
+			bigrams = append(bigrams, string(characters[index:min(index+2, len(characters))]))
+		}
+	}
+	return bigrams
 }
 
 func splitSearchTerms(text string) []string {
@@ -39,6 +53,10 @@ func newSearchCondition(searchText string) clause.Expression {
 	if len(terms) == 0 {
 		return nil
 	}
+	// Punctuation has no trigrams, so the query would read all of the partner's bookings.
+	if !strings.ContainsFunc(searchText, func(character rune) bool { return unicode.In(character, unicode.Letter, unicode.Number) }) {
+		return gorm.Expr("false")
+	}
 	condition := clause.And(lo.Map(terms, func(term string, _ int) clause.Expression { return newTermCondition(term) })...)
 	if reference, isValid := parseCode(searchText, referenceLength); isValid {
 		return gorm.Expr("(? OR ?)", condition, newTermCondition(strings.ToLower(reference)))
@@ -47,10 +65,9 @@ func newSearchCondition(searchText string) clause.Expression {
 }
 
 // newTermCondition matches term anywhere. A term shorter than a trigram matches only the start of a
-// word, which the index can answer; caseless scripts are exempt, since 민준 must find 김민준.
+// word, which the index can answer.
 func newTermCondition(term string) clause.Expression {
-	isCaseless := strings.ContainsFunc(term, func(character rune) bool { return unicode.Is(unicode.Lo, character) })
-	if utf8.RuneCountInString(term) < trigramLength && !isCaseless {
+	if utf8.RuneCountInString(term) < trigramLength {
 		term = " " + term
 	}
 	return gorm.Expr(searchCondition, "%"+wildcardEscaper.Replace(term)+"%")
