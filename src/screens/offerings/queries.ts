@@ -1,0 +1,38 @@
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
+import { findCachedItem, listPagedItems, replacePagedItem } from '@/lib/query/cachedItems';
+import { fetchAllPages, usePagedQuery, type PagedQuery } from '@/lib/query/pagination';
+
+type Offering = Schemas['Offering'];
+
+export function useOfferings(status: Schemas['OfferingStatus']): PagedQuery<Schemas['OfferingPage']> {
+  return usePagedQuery(['offerings', 'list', status], (cursor) =>
+    callApi('get', '/offerings', { query: { status, cursor } }),
+  );
+}
+
+/** Every offering in every status, for pickers. */
+export function useAllOfferings(): UseQueryResult<Offering[]> {
+  return useQuery({
+    queryKey: ['offerings', 'all'],
+    queryFn: () => fetchAllPages((query) => callApi('get', '/offerings', { query })),
+  });
+}
+
+export function useOffering(offeringId: string, { enabled = true } = {}): UseQueryResult<Offering> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['offerings', 'detail', offeringId],
+    queryFn: () => callApi('get', '/offerings/{id}', { path: { id: offeringId } }),
+    enabled,
+    ...findCachedItem(queryClient, ['offerings', 'list'], offeringId, listPagedItems<Offering>),
+  });
+}
+
+/** Writes a response's offering into the cache, so that the change shows before any refetch returns. */
+export function storeOffering(queryClient: QueryClient, offering: Offering): void {
+  queryClient.setQueryData(['offerings', 'detail', offering.id], offering);
+  replacePagedItem(queryClient, ['offerings', 'list'], offering);
+}
