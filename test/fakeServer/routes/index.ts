@@ -7,6 +7,8 @@ import { createAccountRoutes } from './account';
 import { createAuthRoutes } from './auth';
 import { createBookingRoutes } from './bookings';
 import { createHomeRoutes } from './home';
+import { createOfferingRoutes } from './offerings';
+import { createSessionRoutes } from './sessions';
 
 export function createRoutes(state: FakeState, tokens: TokenIssuer) {
   return Router()
@@ -18,5 +20,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     })
     .use(createAccountRoutes(state))
     .use(createBookingRoutes(state))
+    .use(createOfferingRoutes(state))
+    .use(createSessionRoutes(state))
     .use(createHomeRoutes(state));
 }
