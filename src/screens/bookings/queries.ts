@@ -1,6 +1,7 @@
-import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { QueryState } from '@/components/states/QueryContent';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { usePagedQuery, type PagedQuery } from '@/lib/query/pagination';
@@ -8,6 +9,10 @@ import { BOOKING_ROOTS } from '@/lib/query/queryClient';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import type { BookingFilter } from '@/navigation/types';
 import { showSnackbar } from '@/stores/snackbarStore';
+
+import { indexListedBookings, storeBooking, updateBookingInLists } from './bookingCache';
+
+export { storeBooking };
 
 type Booking = Schemas['Booking'];
 
@@ -17,43 +22,72 @@ export function useBookings(filter: BookingFilter): PagedQuery<Schemas['BookingP
   );
 }
 
-/** Writes a response's booking into the cache, so that the change shows before any refetch returns. */
-export function storeBooking(queryClient: QueryClient, booking: Booking): void {
-  queryClient.setQueryData(['bookings', 'detail', booking.id], booking);
-  queryClient.setQueriesData<InfiniteData<Schemas['BookingPage']>>({ queryKey: ['bookings', 'list'] }, (data) => {
-    if (!data?.pages.some((page) => page.items.some((item) => item.id === booking.id))) return undefined;
-    const pages = data.pages.map((page) => ({
-      ...page,
-      items: page.items.map((item) => (item.id === booking.id ? booking : item)),
-    }));
-    return { ...data, pages };
+/** The newest known state of a booking: its own response, or the copy in a list that was fetched later. */
+export function useBooking(bookingId: string): QueryState<Booking> {
+  const queryClient = useQueryClient();
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: ['bookings', 'detail', bookingId],
+    queryFn: async () => {
+      const booking = await callApi('get', '/bookings/{id}', { path: { id: bookingId } });
+      updateBookingInLists(queryClient, booking);
+      return booking;
+    },
+    // allowedActions changes with the time alone.
+    staleTime: 0,
   });
+  const listed = indexListedBookings(queryClient).get(bookingId);
+  if (!listed || listed.updatedAt <= dataUpdatedAt) return { data, error, dataUpdatedAt, refetch };
+  return { data: { ...data, ...listed.booking }, error, dataUpdatedAt: listed.updatedAt, refetch };
 }
 
-export function useAcceptBooking(bookingId: string): ApiMutation<Booking> {
+function useBookingAction<Variables = void>(
+  action: 'accept' | 'decline' | 'cancel' | 'complete',
+  errorDisplay: 'snackbar' | 'caller',
+  mutationFn: (variables: Variables) => Promise<Booking>,
+): ApiMutation<Booking, Variables> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: () => callApi('post', '/bookings/{id}/accept', { path: { id: bookingId } }),
+    mutationFn,
     invalidates: BOOKING_ROOTS,
+    errorDisplay,
     onSuccess: (booking) => {
       storeBooking(queryClient, booking);
-      showSnackbar(t('bookings.accept.done', { name: booking.travelerFirstName }));
+      showSnackbar(t(`bookings.${action}.done`, { name: booking.travelerFirstName }));
     },
   });
 }
 
-export function useDeclineBooking(bookingId: string): ApiMutation<Booking, string> {
-  const { t } = useTranslation();
+export function useAcceptBooking(id: string): ApiMutation<Booking> {
+  return useBookingAction('accept', 'snackbar', () => callApi('post', '/bookings/{id}/accept', { path: { id } }));
+}
+
+export function useDeclineBooking(id: string): ApiMutation<Booking, string> {
+  return useBookingAction('decline', 'caller', (reason: string) =>
+    callApi('post', '/bookings/{id}/decline', { path: { id }, body: { reason } }),
+  );
+}
+
+export function useCancelBooking(id: string): ApiMutation<Booking, string> {
+  return useBookingAction('cancel', 'caller', (message: string) =>
+    callApi('post', '/bookings/{id}/cancel', { path: { id }, body: { message } }),
+  );
+}
+
+export function useCompleteBooking(id: string): ApiMutation<Booking> {
+  return useBookingAction('complete', 'snackbar', () => callApi('post', '/bookings/{id}/complete', { path: { id } }));
+}
+
+/** Sets the private note or the arrived count. */
+export function useUpdateBooking(
+  id: string,
+  errorDisplay: 'snackbar' | 'caller' = 'snackbar',
+): ApiMutation<Booking, Schemas['BookingPatch']> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (reason: string) =>
-      callApi('post', '/bookings/{id}/decline', { path: { id: bookingId }, body: { reason } }),
-    invalidates: BOOKING_ROOTS,
-    errorDisplay: 'caller',
-    onSuccess: (booking) => {
-      storeBooking(queryClient, booking);
-      showSnackbar(t('bookings.decline.done', { name: booking.travelerFirstName }));
-    },
+    mutationFn: (body: Schemas['BookingPatch']) => callApi('patch', '/bookings/{id}', { path: { id }, body }),
+    invalidates: ['home', 'bookings', 'sessions'],
+    errorDisplay,
+    onSuccess: (booking) => storeBooking(queryClient, booking),
   });
 }
