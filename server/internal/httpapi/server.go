@@ -16,7 +16,6 @@ import (
 	"daymark/server/internal/mail"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/offering"
-	"daymark/server/internal/openapi"
 	"daymark/server/internal/partner"
 	"daymark/server/internal/photo"
 	"daymark/server/internal/session"
@@ -25,9 +24,6 @@ import (
 
 // Server implements the Gin interface that is generated from openapi.yaml.
 type Server struct {
-	// Operations without a handler answer 500.
-	openapi.ServerInterface
-
 	Config               config.Config
 	Logger               *slog.Logger
 	Store                *database.Store
