@@ -165,7 +165,11 @@ iframe {
 .list {
   padding-block: 0;
   > * {
+    flex-wrap: wrap;
     padding-block: 12px;
+  }
+  > * > :first-child {
+    min-width: 50%;
   }
   > * + * {
     border-top: 1px solid var(--border);
