@@ -17,7 +17,8 @@ const FOREIGN_CONSOLE_MESSAGES = [
   /^props\.pointerEvents is deprecated/,
   /^"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
-  // A Metro preview warns when a test takes the page offline.
+  // A Metro preview warns about the tests' reduced motion, and when a test takes the page offline.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   /^Disconnected from Metro/,
 ];
 
