@@ -103,3 +103,22 @@ export function formatTimeSpan(milliseconds: number): string {
   if (minuteCount < 48 * 60) return t('common.time.hours', { count: Math.floor(minuteCount / 60) });
   return t('common.time.days', { count: Math.floor(minuteCount / (24 * 60)) });
 }
+
+/** The first and last local date of a month such as `2027-06`. */
+export function getMonthRange(month: string): { from: string; to: string } {
+  return { from: `${month}-01`, to: addDaysToLocalDate(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** "15 Jun", with the year if it is not that of today. */
+export function formatShortDate(localDate: string, today: string): string {
+  return formatLocalDate(localDate, localDate.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
+}
+
+/** "31 May – 6 Jun", or one date if from equals to. A range across a new year names both years. */
+export function formatDateRange(from: string, to: string, today: string): string {
+  const end = formatShortDate(to, today);
+  if (from === to) return end;
+  return from.slice(0, 4) === to.slice(0, 4)
+    ? `${formatLocalDate(from, 'dayMonth')} – ${end}`
+    : `${formatLocalDate(from, 'dayMonthYear')} – ${formatLocalDate(to, 'dayMonthYear')}`;
+}

@@ -21,3 +21,9 @@ export function matchesSearch(text: string, query: string): boolean {
     .split(/\s+/)
     .every((word) => foldedText.includes(word));
 }
+
+/** "PT" for "Picos Trails": the first letters of the first two words. */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map((word) => [...word][0]?.toUpperCase()).join('');
+}

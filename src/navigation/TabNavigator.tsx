@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Bookings" component={BookingsScreen} />
     </Tab.Navigator>
   );
