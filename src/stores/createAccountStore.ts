@@ -21,6 +21,7 @@ export function createAccountStore<State extends object>(
   name: string,
   formatVersion: number,
   initialState: State,
+  parseStoredState = (storedState: unknown) => storedState as State | undefined,
 ): UseBoundStore<StoreApi<State>> {
   const useStore = create<State>()(
     persist(() => initialState, {
@@ -28,7 +29,7 @@ export function createAccountStore<State extends object>(
       version: formatVersion,
       storage: createJSONStorage(() => signedInStorage),
       // The default merges into the current state, which is the previous account's.
-      merge: (storedState) => ({ ...initialState, ...(storedState as State | undefined) }),
+      merge: (storedState) => ({ ...initialState, ...parseStoredState(storedState) }),
     }),
   );
   useAuthStore.subscribe((state, previousState) => {
