@@ -5,6 +5,8 @@ import { ROOT_DIRECTORY } from '../../dev/backend/settings';
 import { expect, type Fixtures, test } from './fixtures';
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+// This rule is about scrolling a browser element with arrow keys; a native scroll view has no such requirement.
+const BROWSER_ONLY_AXE_RULES = ['scrollable-region-focusable'];
 const MAX_FRAME_COUNT = 8;
 
 const ALL_VARIANTS = [
@@ -55,7 +57,11 @@ async function saveSettledFrame(page: Page, filePath: string): Promise<void> {
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
   // Legacy mode analyzes in the page itself, instead of opening a second one.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(AXE_TAGS).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(AXE_TAGS)
+    .disableRules(BROWSER_ONLY_AXE_RULES)
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.failureSummary?.split('\n')[1]?.trim()} in ${node.html.slice(0, 200)}`),
   );
