@@ -1,8 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AboutScreen } from '@/screens/account/AboutScreen';
 import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { DeletionPendingScreen } from '@/screens/account/DeletionPendingScreen';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { NotificationSettingsScreen } from '@/screens/account/NotificationSettingsScreen';
+import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { useAccount } from '@/screens/account/queries';
+import { CreateAccountScreen } from '@/screens/auth/CreateAccountScreen';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { useUserId } from '@/stores/authStore';
 
@@ -14,12 +24,20 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const signedOutScreens = (
   <Stack.Group>
     <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
   </Stack.Group>
 );
 
 const partnerScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
   </Stack.Group>
 );
 
@@ -29,6 +47,8 @@ function useScreens(): ReactElement {
   const { data: account } = useAccount();
   if (!userId) return signedOutScreens;
   if (!account) return <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />;
+  if (!account.profile) return <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />;
+  if (account.erasureAt) return <Stack.Screen name="DeletionPending" component={DeletionPendingScreen} />;
   return partnerScreens;
 }
 

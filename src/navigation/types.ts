@@ -14,7 +14,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   CreateAccount: { email: string };
   ForgotPassword: { email: string };
   AccountLoading: undefined;

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -14,26 +14,34 @@ import { useAuthStore } from '@/stores/authStore';
 
 import { AuthLayout } from './components/AuthLayout';
 import { EmailField } from './components/EmailField';
-import { credentialsSchema } from './formSchema';
+import { credentialsSchema, mapCredentialError } from './formSchema';
 import { signIn } from './queries';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const passwordRef = useRef<TextInput>(null);
-  const hasExpired = useAuthStore((state) => state.status === 'signedOut' && state.reason === 'expired');
+  const signOutReason = useAuthStore((state) => (state.status === 'signedOut' ? state.reason : undefined));
   const form = useApiForm({
     initialValues: { email: '', password: '' },
     validationSchema: credentialsSchema,
     onSubmit: signIn,
+    mapFieldError: mapCredentialError,
   });
   const { email } = form.values;
+  const { setFieldValue } = form;
+
+  useEffect(() => {
+    if (route.params?.email) void setFieldValue('email', route.params.email);
+  }, [route.params, setFieldValue]);
 
   return (
     <AuthLayout form={form} tagline={t('auth.signIn.tagline')}>
       <Text role="heading" variant="headline">
         {t('auth.signIn.title')}
       </Text>
-      {hasExpired && <Notice tone="info" message={t('auth.signIn.expired')} />}
+      {signOutReason && signOutReason !== 'requested' && (
+        <Notice tone="info" message={t(`auth.signIn.${signOutReason}`)} />
+      )}
       <EmailField returnKeyType="next" onSubmitEditing={() => passwordRef.current?.focus()} />
       <PasswordField
         ref={passwordRef}

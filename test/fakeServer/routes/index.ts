@@ -18,7 +18,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
       const accessToken = request.headers.authorization?.replace('Bearer ', '') ?? '';
       next(tokens.accessTokens.has(accessToken) ? undefined : new ProblemError(401, 'unauthorized'));
     })
-    .use(createAccountRoutes(state))
+    .use(createAccountRoutes(state, tokens))
     .use(createBookingRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
