@@ -23,6 +23,7 @@ import { createNavigationTheme, createPaperTheme } from '@/constants/libraryThem
 import { setApiUrl } from '@/lib/api/client';
 import { startConnectivityMonitor } from '@/lib/connectivityMonitor';
 import { QueryProvider } from '@/lib/query/QueryProvider';
+import { LiveUpdates } from '@/lib/realtime/LiveUpdates';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
@@ -56,11 +57,12 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <PaperProvider theme={paperTheme}>
               <StatusBar style="auto" />
               <ErrorBoundary FallbackComponent={CrashScreen} onError={() => void hideSplashScreen()}>
-                <QueryProvider key={userId}>
+                <QueryProvider key={userId} userId={userId}>
                   <NavigationContainer theme={navigationTheme} onReady={() => void hideSplashScreen()}>
                     <BottomSheetModalProvider>
                       <RootNavigator />
                     </BottomSheetModalProvider>
+                    <LiveUpdates />
                   </NavigationContainer>
                 </QueryProvider>
               </ErrorBoundary>

@@ -4,7 +4,17 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 
 /** The first element of every query key. Writes and socket events invalidate by it. */
 export type QueryRoot =
-  'account' | 'home' | 'offerings' | 'sessions' | 'bookings' | 'threads' | 'messages' | 'savedReplies' | 'earnings';
+  | 'account'
+  | 'home'
+  | 'offerings'
+  | 'sessions'
+  | 'bookings'
+  | 'threads'
+  | 'messages'
+  | 'savedReplies'
+  | 'earnings'
+  | 'prefetch'
+  | 'deviceToken';
 
 /** What a change to a booking makes stale. */
 export const BOOKING_ROOTS: QueryRoot[] = ['home', 'bookings', 'sessions', 'threads', 'earnings'];

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
+import { findCachedItem, listPagedItems } from '@/lib/query/cachedItems';
 import { usePagedQuery, type PagedQuery } from '@/lib/query/pagination';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import { showSnackbar } from '@/stores/snackbarStore';
@@ -25,10 +26,10 @@ export function useThreads(filter: ThreadFilter): PagedQuery<Schemas['ChatThread
 }
 
 function findListedThread(queryClient: QueryClient, threadId: string): ChatThread | undefined {
-  const lists = queryClient.getQueriesData<InfiniteData<Schemas['ChatThreadPage']>>({ queryKey: ['threads', 'list'] });
-  const listedThreads = lists.flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
-  const homeThreads = queryClient.getQueryData<Schemas['Home']>(['home'])?.unreadThreads ?? [];
-  return [...homeThreads, ...listedThreads].find((thread) => thread.id === threadId);
+  const cachedItem =
+    findCachedItem(queryClient, ['threads', 'list'], threadId, listPagedItems<ChatThread>) ??
+    findCachedItem(queryClient, ['home'], threadId, (home: Schemas['Home']) => home.unreadThreads);
+  return cachedItem?.initialData;
 }
 
 export function useThread(threadId: string): UseQueryResult<ChatThread> {
@@ -46,6 +47,16 @@ export function useMessages(threadId: string): PagedQuery<Schemas['MessagePage']
   return usePagedQuery(['messages', threadId], (cursor) =>
     callApi('get', '/threads/{id}/messages', { path: { id: threadId }, query: { cursor } }),
   );
+}
+
+/** Shows message before the refetch that the caller starts. A request in flight may lack it, so it is cancelled. */
+export function storeMessage(queryClient: QueryClient, message: Schemas['Message']): void {
+  const queryKey = ['messages', message.threadId];
+  const data = queryClient.getQueryData<InfiniteData<Schemas['MessagePage']>>(queryKey);
+  if (!data || listPagedItems(data).some(({ id }) => id === message.id)) return;
+  const pages = data.pages.map((page, index) => (index === 0 ? { ...page, items: [message, ...page.items] } : page));
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, { ...data, pages });
 }
 
 export function useMessageSessionGuests(
