@@ -14,6 +14,8 @@ import { useAccount } from '@/screens/account/queries';
 import { CreateAccountScreen } from '@/screens/auth/CreateAccountScreen';
 import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { ChatThreadScreen } from '@/screens/chats/ChatThreadScreen';
+import { SavedRepliesScreen } from '@/screens/chats/SavedRepliesScreen';
 import { useUserId } from '@/stores/authStore';
 
 import { TabNavigator } from './TabNavigator';
@@ -38,6 +40,8 @@ const partnerScreens = (
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
+    <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
   </Stack.Group>
 );
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
+import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Bookings" component={BookingsScreen} />
+      <Tab.Screen name="Chats" component={ChatsScreen} />
     </Tab.Navigator>
   );
 }

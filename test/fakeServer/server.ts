@@ -6,6 +6,7 @@ import express, { type NextFunction, type Request, type Response } from 'express
 
 import { ProblemError } from './problem';
 import { createRoutes } from './routes';
+import { attachSocketServer, type SocketServer } from './socketServer';
 import { createFakeState, type FakeState } from './state';
 import { createTokenIssuer } from './tokens';
 
@@ -21,6 +22,7 @@ export async function startFakeServer(initialState: Partial<FakeState> = {}) {
   const requests: { route: string; query: Request['query']; body: unknown }[] = [];
   const faults = new Map<string, Fault>();
   let isReachable = true;
+  let socketServer: SocketServer | undefined;
 
   const app = express();
   app.use(express.json());
@@ -55,7 +57,10 @@ export async function startFakeServer(initialState: Partial<FakeState> = {}) {
     listRequests: (route: string) => requests.filter((request) => request.route === route),
     failNextRequest: (route: string, fault: Fault = new ProblemError(500, 'internal')) => void faults.set(route, fault),
     setReachable: (value: boolean) => void (isReachable = value),
+    /** Only on request: the refetch that follows a connection would hide a test's failed request. */
+    getSocketServer: () => (socketServer ??= attachSocketServer(httpServer, state, tokens)),
     close: async () => {
+      socketServer?.close();
       httpServer.closeAllConnections();
       await new Promise((resolve) => httpServer.close(resolve));
     },

@@ -6,6 +6,7 @@ import type { TokenIssuer } from '../tokens';
 import { createAccountRoutes } from './account';
 import { createAuthRoutes } from './auth';
 import { createBookingRoutes } from './bookings';
+import { createChatRoutes } from './chats';
 import { createHomeRoutes } from './home';
 import { createOfferingRoutes } from './offerings';
 import { createSessionRoutes } from './sessions';
@@ -20,6 +21,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     })
     .use(createAccountRoutes(state, tokens))
     .use(createBookingRoutes(state))
+    .use(createChatRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
     .use(createHomeRoutes(state));
