@@ -11,10 +11,13 @@ export type Instant = string | number;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-const uses12HourClock = deviceLocale.uses24HourClock === null ? undefined : !deviceLocale.uses24HourClock;
+// Hermes cannot combine timeStyle with hourCycle: iOS ignores the cycle, and Android formats 00:30 as 24:30.
+const CLOCK_FORMAT: Intl.DateTimeFormatOptions = deviceLocale.uses24HourClock
+  ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+  : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
 const FORMATS = {
-  time: { timeStyle: 'short', hourCycle: uses12HourClock === undefined ? undefined : uses12HourClock ? 'h12' : 'h23' },
+  time: deviceLocale.uses24HourClock === null ? { timeStyle: 'short' } : CLOCK_FORMAT,
   dayMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
