@@ -21,6 +21,8 @@ export function Dialog({ title, message, actions, onDismiss, children }: Props):
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  // The modal extends under the navigation bar, and KeyboardAvoidingView controls the backdrop's bottom padding.
+  const marginBottom = Math.max(insets.bottom, spacing.lg);
   return (
     <Modal
       transparent
@@ -34,7 +36,7 @@ export function Dialog({ title, message, actions, onDismiss, children }: Props):
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
-        <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border, marginBottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} style={styles.scroll}>
             <Text role="heading" variant="headline">
               {title}
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: 420,
-    marginVertical: spacing.lg,
+    marginTop: spacing.lg,
     borderRadius: radii.xl,
     borderWidth: 1,
   },
