@@ -4,6 +4,7 @@ import bookings from './bookings.json';
 import calendar from './calendar.json';
 import chats from './chats.json';
 import common from './common.json';
+import device from './device.json';
 import drafts from './drafts.json';
 import earnings from './earnings.json';
 import editor from './editor.json';
@@ -21,6 +22,7 @@ export const en = {
   calendar,
   chats,
   common,
+  device,
   drafts,
   earnings,
   editor,
