@@ -14,8 +14,12 @@ import { useAccount } from '@/screens/account/queries';
 import { CreateAccountScreen } from '@/screens/auth/CreateAccountScreen';
 import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
+import { FilteredBookingsScreen } from '@/screens/bookings/FilteredBookingsScreen';
 import { ChatThreadScreen } from '@/screens/chats/ChatThreadScreen';
 import { SavedRepliesScreen } from '@/screens/chats/SavedRepliesScreen';
+import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
+import { SettlementDetailScreen } from '@/screens/earnings/SettlementDetailScreen';
 import { useUserId } from '@/stores/authStore';
 
 import { TabNavigator } from './TabNavigator';
@@ -34,6 +38,10 @@ const signedOutScreens = (
 const partnerScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+    <Stack.Screen name="FilteredBookings" component={FilteredBookingsScreen} />
+    <Stack.Screen name="Earnings" component={EarningsScreen} />
+    <Stack.Screen name="SettlementDetail" component={SettlementDetailScreen} />
     <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '@/components/states/QueryContent';
+import { QueryContent, type QueryState } from '@/components/states/QueryContent';
 import { spacing } from '@/constants/theme';
 import type { Page } from '@/lib/api/types';
 import type { PagedQuery } from '@/lib/query/pagination';
@@ -12,6 +12,8 @@ import { useScrollProps } from './useScrollProps';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent' | 'ItemSeparatorComponent'> {
   query: PagedQuery<Page<Item>>;
+  /** The query behind ListHeaderComponent, which a pull refreshes too. */
+  headerQuery?: QueryState;
   /** Rows are recycled: key any component that holds state by the item's id. */
   renderItem(item: Item, index: number, items: Item[]): ReactElement;
   skeleton: ReactElement;
@@ -21,6 +23,7 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent' |
 /** A Screen's body for a virtualized list, with its states, pull to refresh and further pages on scroll. */
 export function PagedList<Item extends { id: string }>({
   query,
+  headerQuery,
   renderItem,
   skeleton,
   emptyState,
@@ -28,10 +31,12 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const { data, error, dataUpdatedAt } = query;
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), headerQuery?.refetch()]);
 
   return (
     <FlashList
-      {...useScrollProps(query)}
+      {...useScrollProps({ data, error, dataUpdatedAt, refetch })}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index, items)}

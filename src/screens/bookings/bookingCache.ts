@@ -1,6 +1,7 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Schemas } from '@/lib/api/types';
+import { listPagedItems } from '@/lib/query/cachedItems';
 
 type Booking = Schemas['Booking'];
 
@@ -10,7 +11,7 @@ interface CacheLocation<Data = unknown> {
   replaceBooking(data: Data, booking: Booking): Data;
 }
 
-export interface CachedBooking {
+interface CachedBooking {
   booking: Booking;
   updatedAt: number;
 }
@@ -21,7 +22,7 @@ function replaceItem(bookings: Booking[], booking: Booking): Booking[] {
 
 const pagedLists: CacheLocation<InfiniteData<Schemas['BookingPage']>> = {
   queryKey: ['bookings', 'list'],
-  listBookings: (data) => data.pages.flatMap((page) => page.items),
+  listBookings: listPagedItems,
   replaceBooking: (data, booking) => ({
     ...data,
     pages: data.pages.map((page) => ({ ...page, items: replaceItem(page.items, booking) })),
@@ -63,6 +64,10 @@ export function indexListedBookings(queryClient: QueryClient): Map<string, Cache
       location.listBookings(state.data).map((booking) => ({ booking, updatedAt: state.dataUpdatedAt })),
     );
   return new Map(copies.map((copy) => [copy.booking.id, copy]));
+}
+
+export function listCachedBookings(queryClient: QueryClient): Booking[] {
+  return [...indexListedBookings(queryClient).values()].map(({ booking }) => booking);
 }
 
 /** Replaces booking in every cached list that holds it. */

@@ -10,15 +10,24 @@ import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import type { BookingFilter } from '@/navigation/types';
 import { showSnackbar } from '@/stores/snackbarStore';
 
-import { indexListedBookings, storeBooking, updateBookingInLists } from './bookingCache';
+import { indexListedBookings, listCachedBookings, storeBooking, updateBookingInLists } from './bookingCache';
+import { searchBookings } from './listFilter';
 
 export { storeBooking };
 
 type Booking = Schemas['Booking'];
 
+/** A search shows the matches that are already on the phone until the server answers. */
 export function useBookings(filter: BookingFilter): PagedQuery<Schemas['BookingPage']> {
-  return usePagedQuery(['bookings', 'list', filter], (cursor) =>
-    callApi('get', '/bookings', { query: { ...filter, cursor } }),
+  const queryClient = useQueryClient();
+  const cachedMatches = filter.q ? searchBookings(listCachedBookings(queryClient), filter) : [];
+  return usePagedQuery(
+    ['bookings', 'list', filter],
+    (cursor) => callApi('get', '/bookings', { query: { ...filter, cursor } }),
+    {
+      isTransient: !!filter.q,
+      placeholderPage: cachedMatches.length > 0 ? { items: cachedMatches, nextCursor: null } : undefined,
+    },
   );
 }
 

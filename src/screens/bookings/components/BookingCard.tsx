@@ -19,6 +19,7 @@ import { useNow } from '@/lib/useNow';
 
 import { AnswerButtons } from './AnswerButtons';
 import { BookingStatePill } from './BookingStatePill';
+import { CompleteButton } from './CompleteButton';
 
 export const BookingCard = memo(function BookingCard({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +53,11 @@ export const BookingCard = memo(function BookingCard({ booking }: { booking: Sch
       {booking.allowedActions.includes('accept') && (
         <View style={styles.actions}>
           <AnswerButtons key={booking.id} booking={booking} isCompact />
+        </View>
+      )}
+      {booking.status === 'no_show' && booking.allowedActions.includes('complete') && (
+        <View style={styles.actions}>
+          <CompleteButton key={booking.id} booking={booking} />
         </View>
       )}
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/constants/theme';
+
+interface Props {
+  leading?: ReactNode;
+  title: string;
+  amount: string;
+  detail: string;
+  /** Below the amount. */
+  annotation?: ReactNode;
+  onPress(): void;
+}
+
+/** A card row with an amount, which moves below the title when both do not fit. */
+export function AmountRow({ leading, title, amount, detail, annotation, onPress }: Props): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()}>
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text variant="button" style={styles.text}>
+              {title}
+            </Text>
+            <Text variant="button" isTabular>
+              {amount}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="textSecondary" style={styles.text}>
+              {detail}
+            </Text>
+            {annotation}
+          </View>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});
