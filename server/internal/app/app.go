@@ -22,6 +22,7 @@ import (
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
 	"daymark/server/internal/mail"
+	"daymark/server/internal/metrics"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/offering"
 	"daymark/server/internal/partner"
@@ -87,6 +88,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	services := &httpapi.Server{
 		Config:               settings,
 		Logger:               dependencies.Logger,
+		Metrics:              metrics.NewRegistry(pool),
 		Store:                store,
 		Auth:                 authService,
 		RateLimiter:          rateLimiter,
@@ -120,12 +122,12 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	router.GET("/socket.io/", gin.WrapH(sockets.Handler))
 
 	return &App{
-		Handler:      router,
+		Handler:      httpapi.CompressResponses(router),
 		Services:     services,
 		dependencies: dependencies,
 		pool:         pool,
 		sockets:      sockets,
-		jobs:         listJobs(services),
+		jobs:         observeJobs(listJobs(services), services.Metrics),
 	}, nil
 }
 

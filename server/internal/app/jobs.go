@@ -1,10 +1,14 @@
 package app
 
 import (
+	"context"
 	"time"
+
+	"github.com/samber/lo"
 
 	"daymark/server/internal/httpapi"
 	"daymark/server/internal/jobs"
+	"daymark/server/internal/metrics"
 )
 
 // listJobs returns the periodic jobs. In this order, one pass finishes the work that earlier jobs queue.
@@ -21,4 +25,16 @@ func listJobs(services *httpapi.Server) []jobs.Job {
 		{Name: "process_settlement_runs", Interval: 10 * time.Second, Run: services.Settlements.ProcessRuns},
 		{Name: "send_queued_emails", Interval: 2 * time.Second, Run: services.Mail.SendQueuedEmails},
 	}
+}
+
+// observeJobs returns jobs that record the duration and outcome of each run.
+func observeJobs(plainJobs []jobs.Job, registry *metrics.Registry) []jobs.Job {
+	return lo.Map(plainJobs, func(job jobs.Job, _ int) jobs.Job {
+		return jobs.Job{Name: job.Name, Interval: job.Interval, Run: func(ctx context.Context) error {
+			startedAt := time.Now()
+			err := job.Run(ctx)
+			registry.ObserveJob(job.Name, err, time.Since(startedAt))
+			return err
+		}}
+	})
 }

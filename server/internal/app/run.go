@@ -3,7 +3,6 @@ package app
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -23,29 +22,33 @@ const (
 
 // Run serves and runs the jobs until ctx is cancelled, then finishes the requests in flight.
 func (a *App) Run(ctx context.Context) error {
-	server := &http.Server{
-		Addr:              a.dependencies.Config.HTTPAddr,
-		Handler:           a.Handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		IdleTimeout:       idleTimeout,
-	}
+	settings := a.dependencies.Config
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(geo.LoadData)
-	group.Go(func() error {
-		a.dependencies.Logger.Info("listening", "address", server.Addr)
-		if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
-			return fmt.Errorf("listen on HTTP_ADDR: %w", err)
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-ctx.Done()
+	group.Go(func() error { return a.serveHTTP(ctx, "HTTP_ADDR", settings.HTTPAddr, a.Handler) })
+	if settings.MetricsAddr != "" {
+		group.Go(func() error {
+			return a.serveHTTP(ctx, "METRICS_ADDR", settings.MetricsAddr, a.Services.Metrics.NewHandler())
+		})
+	}
+	group.Go(func() error { return a.runJobQueue(ctx) })
+	return group.Wait()
+}
+
+func (a *App) serveHTTP(ctx context.Context, variableName, address string, handler http.Handler) error {
+	server := &http.Server{Addr: address, Handler: handler, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	listenErrors := make(chan error, 1)
+	go func() { listenErrors <- server.ListenAndServe() }()
+	a.dependencies.Logger.Info("listening", "variable", variableName, "address", address)
+
+	select {
+	case err := <-listenErrors:
+		return fmt.Errorf("listen on %s: %w", variableName, err)
+	case <-ctx.Done():
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
-	})
-	group.Go(func() error { return a.runJobQueue(ctx) })
-	return group.Wait()
+	}
 }
 
 // runJobQueue names the queue after the database, so that deployments can share a Redis.

@@ -15,6 +15,7 @@ type Config struct {
 	DatabaseURL            string   `env:"DATABASE_URL,notEmpty"`
 	RedisURL               string   `env:"REDIS_URL,notEmpty"`
 	HTTPAddr               string   `env:"HTTP_ADDR" envDefault:":8080"`
+	MetricsAddr            string   `env:"METRICS_ADDR"`
 	PublicURL              string   `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
 	JWTSecret              string   `env:"JWT_SECRET,notEmpty" validate:"min=32"`
 	ConsumerAPIKey         string   `env:"CONSUMER_API_KEY,notEmpty" validate:"min=16"`

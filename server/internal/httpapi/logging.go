@@ -8,8 +8,8 @@ import (
 	"github.com/google/uuid"
 )
 
-// logRequest writes one line per request. It logs the route template, since URLs hold codes,
-// search text and positions.
+// logRequest writes one line and one sample per request. It uses the route template, since URLs hold
+// codes, search text and positions.
 func (s *Server) logRequest(c *gin.Context) {
 	startedAt := time.Now()
 	requestID := uuid.NewString()
@@ -17,13 +17,15 @@ func (s *Server) logRequest(c *gin.Context) {
 
 	c.Next()
 
+	duration := time.Since(startedAt)
+	s.Metrics.ObserveRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), duration)
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
 		slog.String("requestId", requestID),
 		slog.String("method", c.Request.Method),
 		slog.String("route", c.FullPath()),
 		slog.Int("status", c.Writer.Status()),
-		slog.Duration("duration", time.Since(startedAt)),
+		slog.Duration("duration", duration),
 	}
 	if err := c.Errors.Last(); err != nil {
 		level = slog.LevelError

@@ -14,6 +14,7 @@ import (
 	"daymark/server/internal/earnings"
 	"daymark/server/internal/home"
 	"daymark/server/internal/mail"
+	"daymark/server/internal/metrics"
 	"daymark/server/internal/notification"
 	"daymark/server/internal/offering"
 	"daymark/server/internal/partner"
@@ -26,6 +27,7 @@ import (
 type Server struct {
 	Config               config.Config
 	Logger               *slog.Logger
+	Metrics              *metrics.Registry
 	Store                *database.Store
 	Auth                 *auth.Service
 	RateLimiter          *auth.RateLimiter

@@ -1,0 +1,19 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
+	"github.com/samber/lo"
+)
+
+// CompressResponses compresses the API's text responses. A page of bookings shrinks to about a tenth,
+// which matters on a weak signal; the fastest level achieves nearly all of that.
+func CompressResponses(handler http.Handler) http.Handler {
+	wrap := lo.Must(gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.ContentTypes([]string{"application/json", "text/csv", "text/calendar"}),
+	))
+	return wrap(handler)
+}
