@@ -27,6 +27,13 @@ export function findDraft(id: string): Draft | undefined {
   return useDraftStore.getState().drafts.find((draft) => draft.id === id);
 }
 
+/** Throws if the draft was discarded or its account has signed out, which ends an upload between two requests. */
+export function getDraft(id: string): Draft {
+  const draft = findDraft(id);
+  if (!draft) throw new Error(`draft ${id} is not in the store`);
+  return draft;
+}
+
 export function useDraft(id: string): Draft | undefined {
   return useDraftStore((state) => state.drafts.find((draft) => draft.id === id));
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
-import { SearchModal } from '@/components/overlays/SearchModal';
+import { FullScreenModal } from '@/components/overlays/FullScreenModal';
 import { EmptyState } from '@/components/states/EmptyState';
 
 import { OptionRow } from './OptionRow';
@@ -45,7 +45,7 @@ export function OptionPicker({
   const customOption = { value: searchText, label: t('editor.picker.useText', { text: searchText }) };
 
   return (
-    <SearchModal
+    <FullScreenModal
       title={title}
       searchInput={isSearchable && <SearchInput placeholder={t('editor.picker.search')} onSearch={setSearchText} />}
       footer={isMultiple && <Button label={t('common.done')} onPress={onDismiss} />}
@@ -74,7 +74,7 @@ export function OptionPicker({
           />
         }
       />
-    </SearchModal>
+    </FullScreenModal>
   );
 }
 

@@ -16,7 +16,7 @@ const photoSchema = object({
   thumbnailUrl: text,
 });
 
-/** Numbers are kept as typed, so that a half-typed one survives a restart. */
+/** Price and duration are kept as typed, so that a half-typed one survives a restart. */
 const valuesSchema = object({
   kind: string<Schemas['OfferingKind']>().defined(),
   title: text,
@@ -31,8 +31,8 @@ const valuesSchema = object({
   timezone: text,
   price: text,
   currency: text,
-  minGroup: text,
-  maxGroup: text,
+  minGroup: number().defined(),
+  maxGroup: number().defined(),
   cancelPolicy: string<Schemas['CancelPolicy']>().defined(),
   bookingCutoffMin: text,
   instantConfirmation: boolean().defined(),

@@ -14,7 +14,8 @@ export function getPhotoUri(photo: DraftPhoto, size: 'url' | 'thumbnailUrl', pho
   return photo.localKey === null ? resolveApiUrl(photo[size]) : photos.getUri(photo.localKey);
 }
 
-export function movePhoto(photos: DraftPhoto[], photo: DraftPhoto, targetIndex: number): DraftPhoto[] {
-  const others = photos.filter(({ id }) => id !== photo.id);
-  return [...others.slice(0, targetIndex), photo, ...others.slice(targetIndex)];
+export function movePhoto(photos: DraftPhoto[], sourceIndex: number, targetIndex: number): DraftPhoto[] {
+  const reordered = [...photos];
+  reordered.splice(targetIndex, 0, ...reordered.splice(sourceIndex, 1));
+  return reordered;
 }

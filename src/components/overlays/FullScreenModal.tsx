@@ -13,13 +13,13 @@ import { useColors } from '@/lib/useColors';
 
 interface Props extends PropsWithChildren {
   title: string;
-  searchInput: ReactNode;
+  searchInput?: ReactNode;
   footer?: ReactNode;
   onDismiss(): void;
 }
 
-/** A full-screen search whose results end above the keyboard. Shown while it is mounted. */
-export function SearchModal({ title, searchInput, footer, onDismiss, children }: Props): ReactElement {
+/** Its content ends above the keyboard. Shown while it is mounted. */
+export function FullScreenModal({ title, searchInput, footer, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { QueryContent } from '@/components/states/QueryContent';
+import { Skeleton } from '@/components/states/Skeleton';
+import { isWaitingDraft, type Draft } from '@/lib/drafts/draft';
+import type { ScreenProps } from '@/navigation/types';
+import { useProfile } from '@/screens/account/queries';
+import { useOffering } from '@/screens/offerings/queries';
+import { findDraft } from '@/stores/draftStore';
+
+import { OfferingEditor } from './components/OfferingEditor';
+import { createDefaultValues, createDraftFromOffering, createLocalDraft } from './offeringValues';
+
+export function OfferingEditorScreen({ route }: ScreenProps<'OfferingEditor'>): ReactElement {
+  const { offeringId } = route.params;
+  return offeringId ? <ExistingOfferingEditor offeringId={offeringId} /> : <NewOfferingEditor />;
+}
+
+function NewOfferingEditor(): ReactElement {
+  const profile = useProfile();
+  const [draft] = useState(() => createLocalDraft(createDefaultValues(profile)));
+  return <OfferingEditor initialDraft={draft} isNew />;
+}
+
+function findWaitingDraft(offeringId: string): Draft | undefined {
+  const draft = findDraft(offeringId);
+  return draft && isWaitingDraft(draft) ? draft : undefined;
+}
+
+/** Starts from the changes that wait on this phone, or else from the server's offering. */
+function ExistingOfferingEditor({ offeringId }: { offeringId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(() => findWaitingDraft(offeringId));
+  const query = useOffering(offeringId, { enabled: !draft });
+  if (!draft && query.data) setDraft(createDraftFromOffering(query.data));
+
+  if (draft) return <OfferingEditor initialDraft={draft} isNew={false} />;
+  return (
+    <Screen title={t('editor.editTitle')}>
+      <ScrollContent>
+        <QueryContent query={query} skeleton={<Skeleton shapes={['row', 'card', 'photoCard']} />}>
+          {() => null}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}
