@@ -20,6 +20,7 @@ import { ChatThreadScreen } from '@/screens/chats/ChatThreadScreen';
 import { SavedRepliesScreen } from '@/screens/chats/SavedRepliesScreen';
 import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
 import { SettlementDetailScreen } from '@/screens/earnings/SettlementDetailScreen';
+import { OfferingEditorScreen } from '@/screens/offeringEditor/OfferingEditorScreen';
 import { useUserId } from '@/stores/authStore';
 
 import { TabNavigator } from './TabNavigator';
@@ -38,6 +39,7 @@ const signedOutScreens = (
 const partnerScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
     <Stack.Screen name="FilteredBookings" component={FilteredBookingsScreen} />
     <Stack.Screen name="Earnings" component={EarningsScreen} />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
 import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { useDraftQueue } from '@/screens/offeringEditor/upload/useDraftQueue';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -11,6 +12,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useDraftQueue();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -28,33 +28,38 @@ interface Props {
 /** A header's "more" button and its sheet. */
 export function ActionMenu({ title, actions }: Props): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={title} onDismiss={() => setIsOpen(false)}>
-          {actions
-            .filter((action) => action !== false)
-            .map((action) => (
-              <ListRow
-                key={action.label}
-                title={action.label}
-                subtitle={action.description}
-                titleColor={action.isDestructive ? 'danger' : undefined}
-                leading={<IconBadge icon={action.icon} tone={action.isDestructive ? 'danger' : 'neutral'} size={36} />}
-                trailing={null}
-                isDisabled={action.requiresConnection && !isOnline}
-                onPress={() => {
-                  setIsOpen(false);
-                  action.onPress();
-                }}
-              />
-            ))}
-        </Sheet>
-      )}
+      {isOpen && <ActionSheet title={title} actions={actions} onDismiss={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+/** Shown while it is mounted. */
+export function ActionSheet({ title, actions, onDismiss }: Props & { onDismiss(): void }): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      {actions
+        .filter((action) => action !== false)
+        .map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            titleColor={action.isDestructive ? 'danger' : undefined}
+            leading={<IconBadge icon={action.icon} tone={action.isDestructive ? 'danger' : 'neutral'} size={36} />}
+            trailing={null}
+            isDisabled={action.requiresConnection && !isOnline}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        ))}
+    </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 /** The first element of every query key. Writes and socket events invalidate by it. */
 export type QueryRoot =
   | 'account'
+  | 'geo'
   | 'home'
   | 'offerings'
   | 'sessions'

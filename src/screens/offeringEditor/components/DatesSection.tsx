@@ -4,13 +4,13 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Switch } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { SelectField } from '@/components/form/SelectField';
 import type { SelectOption } from '@/components/form/selectOptions';
-import { ListRow } from '@/components/ListRow';
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatDuration } from '@/lib/duration';
@@ -80,16 +80,11 @@ export function DatesSection({ offering, isBusy, onAdd }: Props): ReactElement {
         createOption={createCutoffOption}
       />
       <View style={styles.switchRow}>
-        <ListRow
+        <SwitchRow
           title={t('editor.fields.instantConfirmation')}
           subtitle={t(isInstant ? 'editor.dates.instantOn' : 'editor.dates.instantOff')}
-          trailing={
-            <Switch
-              aria-label={t('editor.fields.instantConfirmation')}
-              value={isInstant}
-              onValueChange={(value: boolean) => void setIsInstant(value)}
-            />
-          }
+          value={isInstant}
+          onChange={setIsInstant}
         />
       </View>
     </SectionCard>
