@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/lib/dateTime';
 import { fetchAllPages } from '@/lib/query/pagination';
 import { BOOKING_ROOTS, type QueryRoot } from '@/lib/query/queryClient';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
-import { storeBooking } from '@/screens/bookings/queries';
+import { storeBooking } from '@/screens/bookings/bookingCache';
 import { sendCheckInAttempt } from '@/screens/scan/checkInAttempts';
 import { describeCheckIn, HAPTICS_BY_TONE } from '@/screens/scan/describeCheckIn';
 import { useServices } from '@/services/ServicesContext';
