@@ -20,7 +20,10 @@ import { ChatThreadScreen } from '@/screens/chats/ChatThreadScreen';
 import { SavedRepliesScreen } from '@/screens/chats/SavedRepliesScreen';
 import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
 import { SettlementDetailScreen } from '@/screens/earnings/SettlementDetailScreen';
+import { AttendanceReviewScreen } from '@/screens/guests/AttendanceReviewScreen';
+import { GuestListScreen } from '@/screens/guests/GuestListScreen';
 import { OfferingEditorScreen } from '@/screens/offeringEditor/OfferingEditorScreen';
+import { SessionScanScreen } from '@/screens/scan/SessionScanScreen';
 import { useUserId } from '@/stores/authStore';
 
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +42,9 @@ const signedOutScreens = (
 const partnerScreens = (
   <Stack.Group>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="SessionScan" component={SessionScanScreen} />
+    <Stack.Screen name="GuestList" component={GuestListScreen} />
+    <Stack.Screen name="AttendanceReview" component={AttendanceReviewScreen} />
     <Stack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
     <Stack.Screen name="FilteredBookings" component={FilteredBookingsScreen} />

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 interface SnackbarOptions {
   onRetry?(): void;
+  onUndo?(): void;
 }
 
 interface SnackbarState extends SnackbarOptions {
@@ -12,10 +13,10 @@ interface SnackbarState extends SnackbarOptions {
 
 export const useSnackbarStore = create<SnackbarState>(() => ({ id: 0, message: null }));
 
-export function showSnackbar(message: string, { onRetry }: SnackbarOptions = {}): void {
-  useSnackbarStore.setState(({ id }) => ({ id: id + 1, message, onRetry }));
+export function showSnackbar(message: string, { onRetry, onUndo }: SnackbarOptions = {}): void {
+  useSnackbarStore.setState(({ id }) => ({ id: id + 1, message, onRetry, onUndo }));
 }
 
 export function hideSnackbar(): void {
-  useSnackbarStore.setState({ message: null, onRetry: undefined });
+  useSnackbarStore.setState({ message: null, onRetry: undefined, onUndo: undefined });
 }

@@ -9,20 +9,22 @@ import { hideSnackbar, useSnackbarStore } from '@/stores/snackbarStore';
 
 export function SnackbarHost(): ReactElement | null {
   const { t } = useTranslation();
-  const { id, message, onRetry } = useSnackbarStore();
+  const { id, message, onRetry, onUndo } = useSnackbarStore();
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [id, message]);
 
   if (!message) return null;
+  const retryAction = onRetry && { label: t('common.retry'), onPress: onRetry };
+  const undoAction = onUndo && { label: t('scan.undo'), onPress: onUndo };
   return (
     <Snackbar
       key={id}
       visible
       onDismiss={hideSnackbar}
       duration={onRetry ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      action={retryAction ?? undoAction}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >

@@ -58,6 +58,7 @@ export function useManualCheckIn(bookingId: string): ApiMutation<Schemas['CheckI
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { playHaptic } = useServices();
+  const undoCheckIn = useUndoCheckIn(bookingId);
   return useApiMutation({
     mutationFn: () =>
       sendCheckInAttempt(bookingId, (attemptId) =>
@@ -68,11 +69,10 @@ export function useManualCheckIn(bookingId: string): ApiMutation<Schemas['CheckI
       const { tone, title, detail } = describeCheckIn(response, Date.now());
       if (response.booking) storeBooking(queryClient, response.booking);
       playHaptic(HAPTICS_BY_TONE[tone]);
-      showSnackbar(
-        tone === 'success'
-          ? t('guests.checkIn.done', { name: response.booking?.travelerFirstName })
-          : t('guests.checkIn.refused', { title, detail }),
-      );
+      if (tone !== 'success') return showSnackbar(t('guests.checkIn.refused', { title, detail }));
+      showSnackbar(t('guests.checkIn.done', { name: response.booking?.travelerFirstName }), {
+        onUndo: () => undoCheckIn.mutate(),
+      });
     },
   });
 }

@@ -7,6 +7,7 @@ import { createAccountRoutes } from './account';
 import { createAuthRoutes } from './auth';
 import { createBookingRoutes } from './bookings';
 import { createChatRoutes } from './chats';
+import { createCheckInRoutes } from './checkIn';
 import { createHomeRoutes } from './home';
 import { createOfferingRoutes } from './offerings';
 import { createSessionRoutes } from './sessions';
@@ -21,6 +22,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     })
     .use(createAccountRoutes(state, tokens))
     .use(createBookingRoutes(state))
+    .use(createCheckInRoutes(state))
     .use(createChatRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
