@@ -1,6 +1,7 @@
 import { Router } from 'express';
 
 import type { Schemas } from '@/lib/api/types';
+import { matchesSearch } from '@/lib/text';
 
 import { createPage } from '../pagination';
 import { findById, ProblemError } from '../problem';
@@ -30,11 +31,34 @@ export function createBookingRoutes(state: FakeState) {
         (booking) =>
           (!query.tab || TAB_STATUSES[query.tab]?.includes(booking.status)) &&
           EQUALITY_FILTERS.every((name) => !query[name] || booking[name] === query[name]) &&
+          matchesSearch(
+            [booking.travelerFirstName, booking.reference, ...booking.participantNames].join(' '),
+            query.q ?? '',
+          ) &&
           (!query.from || booking.localDate >= query.from) &&
           (!query.to || booking.localDate <= query.to),
       );
       response.json(createPage(bookings, request));
     })
+    .get('/bookings/:id', ({ params }, response) => {
+      const booking = findById(state.bookings, params.id);
+      const activity = [{ type: 'created', actor: 'traveler', checkInMethod: null, createdAt: booking.createdAt }];
+      response.json({ activity, ...booking });
+    })
+    .patch('/bookings/:id', ({ params, body }, response) => {
+      const booking = findById(state.bookings, params.id);
+      const previousArrivedCount = booking.arrivedCount ?? 0;
+      Object.assign(booking, body);
+      const session = state.sessions.find(({ id }) => id === booking.sessionId);
+      if (session) session.arrivedGuestCount += (booking.arrivedCount ?? 0) - previousArrivedCount;
+      response.json(booking);
+    })
+    .post('/bookings/:id/cancel', ({ params }, response) =>
+      response.json(applyAction(params.id, 'cancel', { status: 'cancelled_by_partner' })),
+    )
+    .post('/bookings/:id/complete', ({ params }, response) =>
+      response.json(applyAction(params.id, 'complete', { status: 'completed' })),
+    )
     .post('/bookings/:id/accept', ({ params }, response) =>
       response.json(applyAction(params.id, 'accept', { status: 'confirmed', allowedActions: ['cancel'] })),
     )

@@ -8,6 +8,7 @@ import { createAuthRoutes } from './auth';
 import { createBookingRoutes } from './bookings';
 import { createChatRoutes } from './chats';
 import { createCheckInRoutes } from './checkIn';
+import { createEarningsRoutes } from './earnings';
 import { createHomeRoutes } from './home';
 import { createOfferingRoutes } from './offerings';
 import { createSessionRoutes } from './sessions';
@@ -26,5 +27,6 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     .use(createChatRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
+    .use(createEarningsRoutes(state))
     .use(createHomeRoutes(state));
 }
