@@ -522,6 +522,10 @@ paths:
       summary: An offering's sessions by start time
       parameters:
         - { $ref: '#/components/parameters/ResourceId' }
+        - name: descending
+          in: query
+          description: Latest start time first.
+          schema: { type: boolean }
         - { $ref: '#/components/parameters/From' }
         - { $ref: '#/components/parameters/To' }
         - { $ref: '#/components/parameters/Cursor' }

@@ -69,6 +69,7 @@ export function createFakeServices(apiUrl: string, initialTokens: string | null)
     },
     playHaptic: jest.fn(),
     openSettings: jest.fn(),
+    openUrl: jest.fn(async (): Promise<void> => undefined),
   } satisfies Services;
 
   return {

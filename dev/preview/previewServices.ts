@@ -49,5 +49,6 @@ export const previewServices: Services = {
   },
   push: fakePushGateway,
   playHaptic: () => undefined,
+  openUrl: async (url) => void window.open(url),
   openSettings: async () => window.alert('On a phone, this opens the settings of Daymark.'),
 };

@@ -116,4 +116,6 @@ export interface Services {
   push: PushGateway;
   playHaptic(feedback: 'success' | 'warning' | 'error'): void;
   openSettings(): Promise<void>;
+  /** Rejects if no app on the phone handles the scheme of url. */
+  openUrl(url: string): Promise<void>;
 }

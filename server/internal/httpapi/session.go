@@ -18,7 +18,7 @@ func (s *Server) ListSessions(c *gin.Context, params openapi.ListSessionsParams)
 
 // ListOfferingSessions handles GET /offerings/{id}/sessions.
 func (s *Server) ListOfferingSessions(c *gin.Context, offeringID uuid.UUID, params openapi.ListOfferingSessionsParams) {
-	page, err := s.Sessions.ListOfferingSessions(c.Request.Context(), getPartnerID(c), offeringID, openapi.ListSessionsParams(params))
+	page, err := s.Sessions.ListOfferingSessions(c.Request.Context(), getPartnerID(c), offeringID, params)
 	respondJSON(c, http.StatusOK, page, err)
 }
 

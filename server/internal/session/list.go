@@ -2,6 +2,7 @@ package session
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,18 +29,21 @@ var rowKeyset = database.Keyset[model.Session, time.Time]{
 // ListSessions returns a page of the sessions of all the partner's offerings.
 func (s *Service) ListSessions(ctx context.Context, partnerID uuid.UUID, params openapi.ListSessionsParams) (openapi.SessionPage, error) {
 	db := s.Store.NewQuery(ctx)
-	return s.findPage(db, db.Table("sessions").Where("partner_id = ?", partnerID), params)
+	return s.findPage(db, db.Table("sessions").Where("partner_id = ?", partnerID), viewKeyset, params)
 }
 
 // ListOfferingSessions returns a page of the sessions of one of the partner's offerings.
 func (s *Service) ListOfferingSessions(
-	ctx context.Context, partnerID, offeringID uuid.UUID, params openapi.ListSessionsParams,
+	ctx context.Context, partnerID, offeringID uuid.UUID, params openapi.ListOfferingSessionsParams,
 ) (openapi.SessionPage, error) {
 	db := s.Store.NewQuery(ctx)
 	if _, err := takeOffering(db.Select("id"), partnerID, offeringID); err != nil {
 		return openapi.SessionPage{}, err
 	}
-	return s.findPage(db, db.Table("sessions").Where("offering_id = ?", offeringID), params)
+	keyset := viewKeyset
+	keyset.Descending = lo.FromPtr(params.Descending)
+	pageParams := openapi.ListSessionsParams{From: params.From, To: params.To, Cursor: params.Cursor, Limit: params.Limit}
+	return s.findPage(db, db.Table("sessions").Where("offering_id = ?", offeringID), keyset, pageParams)
 }
 
 // ListBookableSessions returns a page of the sessions of a published offering that a traveler can book now.
@@ -67,12 +71,14 @@ func (s *Service) ListBookableSessions(
 	return openapi.ConsumerSessionPage{Items: items, NextCursor: nextCursor}, err
 }
 
-func (s *Service) findPage(db, sessionQuery *gorm.DB, params openapi.ListSessionsParams) (openapi.SessionPage, error) {
+func (s *Service) findPage(
+	db, sessionQuery *gorm.DB, keyset database.Keyset[openapi.Session, time.Time], params openapi.ListSessionsParams,
+) (openapi.SessionPage, error) {
 	sessionQuery, err := FilterByDates(sessionQuery, params.From, params.To)
 	if err != nil {
 		return openapi.SessionPage{}, err
 	}
-	sessionQuery, pageSize, err := viewKeyset.ApplyPage(sessionQuery, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	sessionQuery, pageSize, err := keyset.ApplyPage(sessionQuery, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return openapi.SessionPage{}, err
 	}
@@ -80,7 +86,11 @@ func (s *Service) findPage(db, sessionQuery *gorm.DB, params openapi.ListSession
 	if err != nil {
 		return openapi.SessionPage{}, err
 	}
-	views, nextCursor, err := viewKeyset.SplitPage(views, pageSize)
+	// FindViews always sorts in ascending order.
+	if keyset.Descending {
+		slices.Reverse(views)
+	}
+	views, nextCursor, err := keyset.SplitPage(views, pageSize)
 	return openapi.SessionPage{Items: views, NextCursor: nextCursor}, err
 }
 

@@ -33,6 +33,19 @@ func TestListPagesThroughEqualStartTimes(t *testing.T) {
 	assert.Nil(t, secondPage.NextCursor)
 }
 
+func TestListPagesInDescendingOrder(t *testing.T) {
+	t.Parallel()
+	fixture := createOfferingFixture(t)
+	first, second, third := fixture.addSession(24), fixture.addSession(48), fixture.addSession(72)
+	path := "/offerings/" + fixture.offering.ID.String() + "/sessions?descending=true&limit=2"
+
+	firstPage := fixture.getPage(path)
+	secondPage := fixture.getPage(path + "&cursor=" + *firstPage.NextCursor)
+
+	assert.Equal(t, []uuid.UUID{third.ID, second.ID}, getViewIDs(firstPage.Items))
+	assert.Equal(t, []uuid.UUID{first.ID}, getViewIDs(secondPage.Items))
+}
+
 func TestListFiltersByEachOfferingsLocalDate(t *testing.T) {
 	t.Parallel()
 	fixture := createOfferingFixture(t, setTimezone("Pacific/Kiritimati"))

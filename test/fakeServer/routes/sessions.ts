@@ -21,12 +21,12 @@ function expandSchedule({ startDate, endDate, weekdays, startTimes }: Schemas['S
 
 export function createSessionRoutes(state: FakeState) {
   const listSessions = (request: Request, offeringId?: string) => {
-    const { from, to, order } = request.query as Record<string, string | undefined>;
+    const { from, to, descending } = request.query as Record<string, string | undefined>;
     const sessions = state.sessions
       .filter((session) => !offeringId || session.offeringId === offeringId)
       .filter(({ localDate }) => (!from || localDate >= from) && (!to || localDate <= to))
       .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
-    return createPage(order === 'descending' ? sessions.reverse() : sessions, request);
+    return createPage(descending === 'true' ? sessions.reverse() : sessions, request);
   };
 
   const planSessions = (offering: Schemas['Offering'], input: Schemas['ScheduleInput']) => {
