@@ -808,7 +808,7 @@ paths:
     get:
       operationId: listBookings
       tags: [bookings]
-      summary: Bookings by start time; descending for the past and cancelled tabs
+      summary: Bookings by start time; descending for the past and cancelled tabs and for a search of all tabs
       parameters:
         - name: tab
           in: query

@@ -46,10 +46,12 @@ func (s *Service) ListBookings(ctx context.Context, partnerID uuid.UUID, params 
 
 func findBookingPage(db *gorm.DB, partnerID uuid.UUID, params openapi.ListBookingsParams, now time.Time) (openapi.BookingPage, error) {
 	tab := lo.FromPtr(params.Tab)
+	// Ascending order would list every past namesake before the guest who is still to come.
+	isSearchOfAllTabs := tab == "" && lo.FromPtr(params.Q) != ""
 	keyset := database.Keyset[bookingRow, time.Time]{
 		KeyColumn:  "bookings.starts_at",
 		IDColumn:   "bookings.id",
-		Descending: tab == openapi.BookingTabPast || tab == openapi.BookingTabCancelled,
+		Descending: tab == openapi.BookingTabPast || tab == openapi.BookingTabCancelled || isSearchOfAllTabs,
 		GetKey:     func(row *bookingRow) (time.Time, uuid.UUID) { return row.StartsAt, row.ID },
 	}
 	request := database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}

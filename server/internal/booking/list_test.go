@@ -51,7 +51,7 @@ func TestListPagesThroughEachTabInOrder(t *testing.T) {
 		isDescending bool
 	}{
 		{"", allStatuses, false},
-		{"q=amara", allStatuses, false},
+		{"q=amara", allStatuses, true},
 		{"tab=pending", []openapi.BookingStatus{pending}, false},
 		{"tab=confirmed", []openapi.BookingStatus{confirmed}, false},
 		{"tab=past", []openapi.BookingStatus{completed, noShow}, true},
