@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
-import { Linking, Platform } from 'react-native';
+import { openSettings, openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { Services } from '@/services/types';
 
@@ -32,6 +33,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
     sharing: createSharing(),
     push: createPushGateway(),
     playHaptic,
-    openSettings: () => Linking.openSettings(),
+    openSettings,
+    openUrl: async (url) => void (await openURL(url)),
   };
 }
