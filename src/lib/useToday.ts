@@ -3,7 +3,8 @@ import { useProfile } from '@/screens/account/queries';
 import { getLocalDate } from './dateTime';
 import { useNow } from './useNow';
 
-/** The current local date in the profile's timezone. */
-export function useToday(): string {
-  return getLocalDate(useNow(), useProfile().timezone);
+/** The current local date in timezone, which defaults to the profile's. */
+export function useToday(timezone?: string): string {
+  const profile = useProfile();
+  return getLocalDate(useNow(), timezone ?? profile.timezone);
 }

@@ -16,6 +16,9 @@ import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
 import { FilteredBookingsScreen } from '@/screens/bookings/FilteredBookingsScreen';
+import { CalendarFeedScreen } from '@/screens/calendar/CalendarFeedScreen';
+import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
+import { SessionChangeScreen } from '@/screens/calendar/SessionChangeScreen';
 import { ChatThreadScreen } from '@/screens/chats/ChatThreadScreen';
 import { SavedRepliesScreen } from '@/screens/chats/SavedRepliesScreen';
 import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
@@ -23,7 +26,10 @@ import { SettlementDetailScreen } from '@/screens/earnings/SettlementDetailScree
 import { AttendanceReviewScreen } from '@/screens/guests/AttendanceReviewScreen';
 import { GuestListScreen } from '@/screens/guests/GuestListScreen';
 import { OfferingEditorScreen } from '@/screens/offeringEditor/OfferingEditorScreen';
+import { OfferingDetailScreen } from '@/screens/offerings/OfferingDetailScreen';
 import { SessionScanScreen } from '@/screens/scan/SessionScanScreen';
+import { OfferingSessionsScreen } from '@/screens/sessions/OfferingSessionsScreen';
+import { SessionEditorScreen } from '@/screens/sessions/SessionEditorScreen';
 import { useUserId } from '@/stores/authStore';
 
 import { TabNavigator } from './TabNavigator';
@@ -46,6 +52,12 @@ const partnerScreens = (
     <Stack.Screen name="GuestList" component={GuestListScreen} />
     <Stack.Screen name="AttendanceReview" component={AttendanceReviewScreen} />
     <Stack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
+    <Stack.Screen name="OfferingDetail" component={OfferingDetailScreen} />
+    <Stack.Screen name="OfferingSessions" component={OfferingSessionsScreen} />
+    <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+    <Stack.Screen name="Calendar" component={CalendarScreen} />
+    <Stack.Screen name="SessionChange" component={SessionChangeScreen} />
+    <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
     <Stack.Screen name="FilteredBookings" component={FilteredBookingsScreen} />
     <Stack.Screen name="Earnings" component={EarningsScreen} />

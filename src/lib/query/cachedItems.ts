@@ -6,6 +6,8 @@ import type { Page } from '@/lib/api/types';
 export interface CachedItem<Item> {
   initialData: Item;
   initialDataUpdatedAt: number;
+  /** `always` if the other query has been invalidated, however recent its data is. */
+  refetchOnMount: 'always' | true;
 }
 
 /** The newest copy of the item with id among the queries under queryKey. listItems extracts one query's items. */
@@ -18,7 +20,9 @@ export function findCachedItem<Data, Item extends { id: string }>(
   const queries = queryClient.getQueryCache().findAll({ queryKey });
   for (const { state } of queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)) {
     const item = state.data ? listItems(state.data as Data).find((candidate) => candidate.id === id) : undefined;
-    if (item) return { initialData: item, initialDataUpdatedAt: state.dataUpdatedAt };
+    if (!item) continue;
+    const refetchOnMount = state.isInvalidated ? 'always' : true;
+    return { initialData: item, initialDataUpdatedAt: state.dataUpdatedAt, refetchOnMount };
   }
   return undefined;
 }

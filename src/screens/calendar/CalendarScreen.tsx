@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { CardSegment } from '@/components/CardSegment';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
@@ -17,7 +17,6 @@ import { spacing } from '@/constants/theme';
 import { formatLocalDate } from '@/lib/dateTime';
 import { useToday } from '@/lib/useToday';
 import type { ScreenProps } from '@/navigation/types';
-import { useProfile } from '@/screens/account/queries';
 import { SessionRow } from '@/screens/sessions/components/SessionRow';
 
 import { MonthCard } from './components/MonthCard';
@@ -25,16 +24,11 @@ import { useCalendar, useDaySessions } from './queries';
 
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation();
-  const today = useToday(useProfile().timezone);
+  const today = useToday();
   const [date, setDate] = useState(today);
   const monthQuery = useCalendar(date.slice(0, 7));
   const dayQuery = useDaySessions(date);
   const isPast = date < today;
-
-  const refetchMonthAndDay: typeof dayQuery.refetch = () => {
-    void monthQuery.refetch();
-    return dayQuery.refetch();
-  };
 
   return (
     <Screen
@@ -60,17 +54,19 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
       }
     >
       <PagedList
-        query={{ ...dayQuery, refetch: refetchMonthAndDay }}
+        query={dayQuery}
+        headerQuery={monthQuery}
         ListHeaderComponent={
           <View style={styles.header}>
             <MonthCard query={monthQuery} today={today} selectedDate={date} onSelect={setDate} />
             <SectionHeader title={formatLocalDate(date, 'longDay')} />
           </View>
         }
-        renderItem={(session) => (
-          <Card isFlush>
+        ItemSeparatorComponent={null}
+        renderItem={(session, index, sessions) => (
+          <CardSegment isFirst={index === 0} isLast={index === sessions.length - 1}>
             <SessionRow session={session} />
-          </Card>
+          </CardSegment>
         )}
         skeleton={<Skeleton shapes={['row', 'row']} />}
         emptyState={

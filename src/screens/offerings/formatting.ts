@@ -25,7 +25,7 @@ const REQUIREMENT_KEYS = {
 
 /** A draft may have no title yet. */
 export function getOfferingTitle({ title }: Pick<Offering, 'title'>): string {
-  return title || t('offerings.untitled');
+  return title || t('drafts.untitled');
 }
 
 export function describeAvailability(offering: Offering, now: number): { label: string; tone: Tone } | null {

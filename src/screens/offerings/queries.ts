@@ -7,6 +7,8 @@ import { findCachedItem, listPagedItems, replacePagedItem } from '@/lib/query/ca
 import { fetchAllPages, usePagedQuery, type PagedQuery } from '@/lib/query/pagination';
 import { OFFERING_ROOTS } from '@/lib/query/queryClient';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
+import { useServices } from '@/services/ServicesContext';
+import { deleteDraft } from '@/stores/draftStore';
 import { showSnackbar } from '@/stores/snackbarStore';
 
 type Offering = Schemas['Offering'];
@@ -48,6 +50,7 @@ export function storeOffering(queryClient: QueryClient, offering: Offering): voi
 export function useOfferingCommand(offeringId: string, command: OfferingCommand): ApiMutation<Offering | void> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const { photos } = useServices();
   const options = { path: { id: offeringId } };
   return useApiMutation<Offering | void>({
     mutationFn: () =>
@@ -58,6 +61,7 @@ export function useOfferingCommand(offeringId: string, command: OfferingCommand)
     errorDisplay: 'caller',
     onSuccess: (offering) => {
       if (offering) storeOffering(queryClient, offering);
+      if (command === 'delete' || command === 'archive') void deleteDraft(offeringId, photos);
       showSnackbar(t(`offerings.commands.${command}.done`));
     },
   });

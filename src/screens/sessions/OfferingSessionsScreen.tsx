@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { CardSegment } from '@/components/CardSegment';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
@@ -14,7 +14,6 @@ import { spacing } from '@/constants/theme';
 import { addDaysToLocalDate } from '@/lib/dateTime';
 import { useToday } from '@/lib/useToday';
 import type { ScreenProps } from '@/navigation/types';
-import { useProfile } from '@/screens/account/queries';
 import { getOfferingTitle } from '@/screens/offerings/formatting';
 import { useOffering } from '@/screens/offerings/queries';
 
@@ -26,9 +25,8 @@ const TABS = ['upcoming', 'past'] as const;
 export function OfferingSessionsScreen({ navigation, route }: ScreenProps<'OfferingSessions'>): ReactElement {
   const { t } = useTranslation();
   const { offeringId } = route.params;
-  const profile = useProfile();
   const { data: offering } = useOffering(offeringId);
-  const today = useToday(offering?.timezone ?? profile.timezone);
+  const today = useToday(offering?.timezone);
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
   const filter = tab === 'upcoming' ? { from: today } : { to: addDaysToLocalDate(today, -1), descending: true };
   const query = useOfferingSessions(offeringId, filter);
@@ -53,16 +51,17 @@ export function OfferingSessionsScreen({ navigation, route }: ScreenProps<'Offer
         <SegmentedTabs
           options={TABS.map((value) => ({ value, label: t(`sessions.list.tabs.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(value) => setTab(value)}
         />
       </View>
       <PagedList
         key={tab}
         query={query}
-        renderItem={(session) => (
-          <Card isFlush>
+        ItemSeparatorComponent={null}
+        renderItem={(session, index, sessions) => (
+          <CardSegment isFirst={index === 0} isLast={index === sessions.length - 1}>
             <SessionRow session={session} groupedBy="offering" />
-          </Card>
+          </CardSegment>
         )}
         skeleton={<Skeleton shapes={['row', 'row', 'row', 'row']} />}
         emptyState={

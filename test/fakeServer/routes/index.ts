@@ -6,6 +6,7 @@ import type { TokenIssuer } from '../tokens';
 import { createAccountRoutes } from './account';
 import { createAuthRoutes } from './auth';
 import { createBookingRoutes } from './bookings';
+import { createCalendarRoutes } from './calendar';
 import { createChatRoutes } from './chats';
 import { createCheckInRoutes } from './checkIn';
 import { createEarningsRoutes } from './earnings';
@@ -27,6 +28,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     .use(createChatRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
+    .use(createCalendarRoutes(state))
     .use(createEarningsRoutes(state))
     .use(createHomeRoutes(state));
 }

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { IconRow } from '@/components/IconRow';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import type { Schemas } from '@/lib/api/types';
-import { formatLocalDate } from '@/lib/dateTime';
+import { formatDateRange } from '@/lib/dateTime';
+import { useToday } from '@/lib/useToday';
 
 import { describeConsequence, getChangeInput, type ChangeValues } from '../sessionChange';
 
@@ -22,7 +23,7 @@ interface Props {
 export function ChangeDialog({ values, summary, isBusy, ...dialogProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { action, from, to, capacity, message } = getChangeInput(values);
-  const dates = [...new Set([from, to])].map((date) => formatLocalDate(date, 'weekdayDayMonthYear'));
+  const today = useToday();
 
   return (
     <ConfirmDialog
@@ -38,7 +39,7 @@ export function ChangeDialog({ values, summary, isBusy, ...dialogProps }: Props)
       isDestructive={action === 'cancel'}
       isBusy={isBusy || !summary}
     >
-      <IconRow icon={Calendar} text={dates.join(' – ')} />
+      <IconRow icon={Calendar} text={formatDateRange(from, to, today)} />
       {!!message && <IconRow icon={MessageCircle} text={message} numberOfLines={6} />}
     </ConfirmDialog>
   );

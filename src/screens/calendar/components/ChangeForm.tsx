@@ -11,7 +11,6 @@ import { LeaveGuard } from '@/components/overlays/LeaveGuard';
 import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { useToday } from '@/lib/useToday';
-import { useProfile } from '@/screens/account/queries';
 import { PreviewCard } from '@/screens/sessions/components/PreviewCard';
 
 import { useApplyChange, useChangePreview } from '../queries';
@@ -35,7 +34,7 @@ interface Props {
 export function ChangeForm({ offerings, initialDate }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday(useProfile().timezone);
+  const today = useToday();
   const applyChange = useApplyChange();
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useApiForm({
