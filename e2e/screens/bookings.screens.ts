@@ -1,5 +1,16 @@
 import { expect } from '../support/fixtures';
-import { defineScenes } from '../support/scenes';
+import { createLongBooking } from '../support/longContent';
+import { defineScenes, type Scene } from '../support/scenes';
+
+/** Opens a tab of Bookings, then presses each button in turn, and waits for expectedText. */
+function createSteps(tab: string, buttonNames: (string | RegExp)[], expectedText: string): Scene['steps'] {
+  return async ({ app, page }) => {
+    await app.openTab('Bookings');
+    await page.getByRole('tab', { name: tab }).click();
+    for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
+    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  };
+}
 
 defineScenes('bookings', [
   {
@@ -42,6 +53,51 @@ defineScenes('bookings', [
       await expect(page.getByRole('button', { name: 'Accept Hannah' })).toBeEnabled();
       await app.setOffline();
       await expect(page.getByRole('button', { name: 'Accept Hannah' })).toBeDisabled();
+    },
+  },
+  { name: 'past', steps: createSteps('Past', [], 'Completed') },
+  { name: 'filter-sheet', steps: createSteps('Pending', ['Filter bookings'], 'Next 7 days') },
+  { name: 'decline-dialog', steps: createSteps('Pending', ['Decline Hannah'], 'Decline request') },
+  {
+    name: 'filtered-search',
+    steps: async ({ app, page }) => {
+      await app.openTab('Bookings');
+      await page.getByRole('button', { name: 'Filter bookings' }).click();
+      await page.getByRole('checkbox', { name: 'This month' }).click();
+      await page.getByRole('button', { name: 'Show bookings' }).click();
+      await page.getByRole('searchbox').fill('elo');
+      await expect(page.getByRole('button', { name: /^Élodie · / }).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'today',
+    steps: async ({ page }) => {
+      await page.getByRole('button', { name: /^Guests today/ }).click();
+      await expect(page.getByRole('button', { name: /^Amara · / })).toBeVisible();
+    },
+  },
+  { name: 'detail-request', steps: createSteps('Pending', [/^Hannah · /], 'Hannah booked') },
+  { name: 'detail-checked-in', height: 960, steps: createSteps('Confirmed', [/^Amara · /], 'You accepted') },
+  { name: 'detail-with-note', height: 960, steps: createSteps('Confirmed', [/^Rafael · /], 'You accepted') },
+  { name: 'detail-declined', steps: createSteps('Cancelled', [/Declined$/], 'Activity') },
+  { name: 'detail-menu', steps: createSteps('Pending', [/^Hannah · /, 'More actions'], 'Copy reference') },
+  { name: 'cancel-dialog', steps: createSteps('Confirmed', [/^Rafael · /, 'Cancel booking'], 'Yes, cancel') },
+  { name: 'note-dialog', steps: createSteps('Confirmed', [/^Rafael · /, /^Private note/], 'Only you can see this') },
+  { name: 'complete-dialog', steps: createSteps('Confirmed', [/^Omar · /, /^Mark completed/], 'Yes, they came') },
+  {
+    name: 'detail-long-content',
+    account: 'fresh',
+    height: 1200,
+    prepare: ({ data }) => createLongBooking(data),
+    steps: createSteps('Pending', [/40 guests/, 'Show all 40 names'], 'Show fewer names'),
+  },
+  {
+    name: 'detail-offline',
+    steps: async ({ app, page }) => {
+      await expect(page.getByRole('button', { name: 'Accept Hannah' })).toBeEnabled();
+      await app.setOffline();
+      await page.getByRole('button', { name: /^Hannah · / }).click();
+      await expect(page.getByText('Connect to see the full activity.')).toBeVisible();
     },
   },
 ]);

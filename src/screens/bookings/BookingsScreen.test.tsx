@@ -1,6 +1,6 @@
 import { createBookingFixture } from '@test/fixtures';
 import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openPendingBooking() {
   const booking = createBookingFixture();
@@ -48,4 +48,40 @@ test('offline, the list stays and Accept is disabled', async () => {
 
   expect(await screen.findByText('You’re offline.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Accept Hannah' })).toBeDisabled();
+});
+
+test('offline, a search finds the bookings that are on the phone', async () => {
+  const { setOnline } = await openPendingBooking();
+  setOnline(false);
+
+  await typeText('Name or reference', 'MÍA');
+
+  await screen.findByText('Results from all tabs');
+  expect(screen.getByText('Hannah · 4 guests')).toBeVisible();
+});
+
+test('a date filter is shown while it is active, and removing it restores the list', async () => {
+  await openPendingBooking();
+
+  await pressButton('Filter bookings');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Last month' }));
+  await pressButton('Show bookings');
+  await screen.findByText('No bookings match');
+  await pressButton(/^Remove filter/);
+
+  expect(await screen.findByText('Hannah · 4 guests')).toBeVisible();
+});
+
+test('a date range that ends before it starts is not applied', async () => {
+  await openPendingBooking();
+  await pressButton('Filter bookings');
+
+  await pressButton(/^Until/);
+  await typeText('Pick a date', '2020-06-01');
+  await pressButton(/^From/);
+  await typeText('Pick a date', '2020-06-02');
+  await pressButton('Show bookings');
+
+  expect(await screen.findByText('Choose a date on or after the first one.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Remove filter/ })).toBeNull();
 });
