@@ -5,11 +5,12 @@ export function countCodePoints(text: string): number {
 
 const UNDECOMPOSABLE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', ß: 'ss', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe' };
 
-/** Lower case without accents, for searching lists that are already on the phone. */
+/** Lower case without accents or curly apostrophes, for searching lists that are already on the phone. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
+    .replace(/[‘’]/g, "'")
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[øłßđıæœ]/g, (letter) => UNDECOMPOSABLE_LETTERS[letter] ?? letter);
 }

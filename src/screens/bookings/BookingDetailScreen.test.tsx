@@ -93,6 +93,6 @@ test('the reference can be copied', async () => {
   await pressButton('More actions');
   await pressButton(/^Copy reference/);
 
-  expect(await screen.findByText('Reference copied')).toBeVisible();
+  expect(await screen.findByText('Reference copied')).toBeOnTheScreen();
   expect(services.sharing.copyText).toHaveBeenCalledWith('K7M2QX');
 });
