@@ -66,6 +66,11 @@ export class PreviewApp {
     return this.interceptRequests(path, (route) => route.fulfill({ status: problem.status, headers, json: problem }));
   }
 
+  /** Fails matching requests before they reach the server. The result ends that. */
+  abortRequests(path: PathMatcher): Promise<RestoreRequests> {
+    return this.interceptRequests(path, (route) => route.abort('internetdisconnected'));
+  }
+
   /** Lets the server process matching requests, then drops each response. The result ends that. */
   dropResponses(path: PathMatcher): Promise<RestoreRequests> {
     return this.interceptRequests(path, async (route) => {

@@ -29,6 +29,15 @@ export function formatMoneyInput(
   return convertMinorToDecimal(amountMinor, currency).replace(/\.0+$/, '').replace('.', decimalSeparator);
 }
 
+/** Removes the currency's code or symbol from either end of upperCaseText. */
+function stripCurrency(upperCaseText: string, currency: string): string {
+  for (const affix of [currency, getCurrencySymbol(currency).toUpperCase()]) {
+    if (upperCaseText.startsWith(affix)) return upperCaseText.slice(affix.length).trim();
+    if (upperCaseText.endsWith(affix)) return upperCaseText.slice(0, -affix.length).trim();
+  }
+  return upperCaseText;
+}
+
 /** Reads an amount with either decimal separator and any digit grouping. Never rounds and never guesses. */
 export function parseMoney(
   text: string,
@@ -36,11 +45,7 @@ export function parseMoney(
   decimalSeparator = deviceLocale.decimalSeparator,
 ): ParsedMoney {
   const exponent = getCurrencyExponent(currency);
-  const numberText = normalizeNumberText(text)
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(getCurrencySymbol(currency).toUpperCase(), '')
-    .trim();
+  const numberText = stripCurrency(normalizeNumberText(text).toUpperCase(), currency);
 
   const separatorIndex = Math.max(numberText.lastIndexOf('.'), numberText.lastIndexOf(','));
   const separator = numberText.charAt(separatorIndex);

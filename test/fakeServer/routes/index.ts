@@ -11,6 +11,7 @@ import { createChatRoutes } from './chats';
 import { createCheckInRoutes } from './checkIn';
 import { createEarningsRoutes } from './earnings';
 import { createHomeRoutes } from './home';
+import { createOfferingEditRoutes } from './offeringEdits';
 import { createOfferingRoutes } from './offerings';
 import { createSessionRoutes } from './sessions';
 
@@ -26,6 +27,7 @@ export function createRoutes(state: FakeState, tokens: TokenIssuer) {
     .use(createBookingRoutes(state))
     .use(createCheckInRoutes(state))
     .use(createChatRoutes(state))
+    .use(createOfferingEditRoutes(state))
     .use(createOfferingRoutes(state))
     .use(createSessionRoutes(state))
     .use(createCalendarRoutes(state))
