@@ -1,15 +1,20 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as defaultPaperTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, fonts, lightColors } from './theme';
 
+/**
+ * Both modes extend Paper's default (light) theme, so every colour role that the app's Paper components read is set
+ * here. Importing MD3LightTheme or MD3DarkTheme bypasses Paper's Babel plugin and bundles the whole library.
+ */
 export function createPaperTheme(isDark: boolean): MD3Theme {
-  const [base, colors] = isDark ? [MD3DarkTheme, darkColors] : [MD3LightTheme, lightColors];
+  const colors = isDark ? darkColors : lightColors;
   return {
-    ...base,
+    ...defaultPaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...defaultPaperTheme.colors,
       primary: colors.action,
       onPrimary: colors.onFill,
       background: colors.background,
