@@ -12,7 +12,7 @@ import { serializeCache } from './serializeCache';
 /** Change it with the shape of any query's data; a cache of another version is discarded. */
 const FORMAT_VERSION = '1';
 const SAVE_DELAY_MS = 1000;
-const DATA_ACTIONS = ['success', 'setState'];
+const DATA_ACTIONS = ['success', 'setState', 'error'];
 
 interface CachePersistence {
   /** Resolves once the stored cache is in queryClient, or has been discarded as unreadable. */

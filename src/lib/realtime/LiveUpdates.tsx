@@ -15,16 +15,16 @@ import { openSocket } from './socket';
 
 function useSocket(): void {
   const queryClient = useQueryClient();
-  const { apiUrl, push } = useServices();
+  const { push } = useServices();
   useEffect(() => {
-    const { socket, close } = openSocket(apiUrl);
+    const { socket, close } = openSocket();
     const cancelRefetches = syncCacheWithSocket(socket, queryClient);
     socket.on('notification:new', (notification) => void showNotification(push, notification));
     return () => {
       close();
       cancelRefetches();
     };
-  }, [apiUrl, push, queryClient]);
+  }, [push, queryClient]);
 }
 
 function useRefetchAtMidnight(today: string): void {

@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
 import { ApiError } from '@/lib/api/ApiError';
-import { refreshTokens } from '@/lib/api/client';
+import { refreshTokens, resolveApiUrl } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { probeServer } from '@/lib/connectivityMonitor';
 import { getSignedInState } from '@/stores/authStore';
@@ -75,13 +75,16 @@ function subscribeToResume(onResume: () => void): () => void {
 }
 
 /** Connects as the signed-in partner, and stays connected until `close` is called. */
-export function openSocket(apiUrl: string): { socket: PartnerSocket; close(): void } {
+export function openSocket(): { socket: PartnerSocket; close(): void } {
   let handshakeToken = '';
   let refusalCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
-  const socket: PartnerSocket = io(apiUrl, {
+  // io() would read a path in the API's address as a namespace.
+  const { origin, pathname } = new URL(resolveApiUrl('/socket.io/'));
+  const socket: PartnerSocket = io(origin, {
+    path: pathname,
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
