@@ -3,11 +3,12 @@ import type { ConfigContext } from 'expo/config';
 import createAppConfig from '../app.config';
 
 function createConfig(environment: Record<string, string>): ReturnType<typeof createAppConfig> {
-  jest.replaceProperty(process, 'env', environment as NodeJS.ProcessEnv);
+  // Babel redirects EXPO_PUBLIC_ reads to a module that holds this object, so it is mutated, not replaced.
+  Object.assign(process.env, environment);
   return createAppConfig({ config: {} } as ConfigContext);
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => Object.assign(process.env, { NODE_ENV: 'test' }));
 
 test.each(['', 'http://api.daymark.example', 'api.daymark.example', 'https://'])(
   'refuses a release with the API URL "%s"',
