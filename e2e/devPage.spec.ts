@@ -1,16 +1,8 @@
 import { addHours } from 'date-fns/addHours';
-import { listenOnLoopback } from '../dev/backend/network';
-import { LOOPBACK_ADDRESS } from '../dev/backend/settings';
-import { createDevPage } from '../dev/page/devPage';
-import { test as base, expect } from './support/fixtures';
+import { test } from './support/devPageFixtures';
+import { expect } from './support/fixtures';
 
-const test = base.extend({
-  baseURL: async ({ backend }, provide) => {
-    const server = createDevPage(backend, backend.mailSink);
-    await provide(`http://${LOOPBACK_ADDRESS}:${await listenOnLoopback(server, 0)}`);
-    server.close().closeAllConnections();
-  },
-});
+test.use({ baseURL: ({ devPageUrl }, provide) => provide(devPageUrl) });
 
 test('the dev page books a session and shows a code that checks in', async ({ backend, data, page, partner }) => {
   await data.createPublishedOffering({ startsAt: addHours(backend.getTime(), 1), instantConfirmation: true });

@@ -5,16 +5,13 @@ import type { Schemas } from '@/lib/api/types';
 import { getLocalDate } from '@/lib/dateTime';
 import { deviceLocale } from '@/lib/locale';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
-import { useServices } from '@/services/ServicesContext';
+import { useFileExport } from '@/lib/query/useFileExport';
 import { useUserId } from '@/stores/authStore';
 
 type Account = Schemas['Account'];
 type NotificationSettings = Schemas['NotificationSettings'];
 
 const NOTIFICATION_SETTINGS_KEY = ['account', 'notificationSettings'];
-
-/** An account with years of bookings takes longer to download than the default timeout allows. */
-const EXPORT_TIMEOUT_MS = 120_000;
 
 export function useAccount(): UseQueryResult<Account> {
   return useQuery({ queryKey: ['account'], queryFn: () => callApi('get', '/account'), enabled: useUserId() !== null });
@@ -72,19 +69,9 @@ export function useUpdateNotificationSetting(
 }
 
 export function useExportAccount(): ApiMutation<void> {
-  const { sharing } = useServices();
-  return useApiMutation({
-    mutationFn: async () => {
-      const body: unknown = await callApi('get', '/account/export', {
-        responseType: 'arraybuffer',
-        timeout: EXPORT_TIMEOUT_MS,
-      });
-      await sharing.shareFile({
-        fileName: `daymark-data-${getLocalDate(Date.now(), deviceLocale.timezone)}.json`,
-        mimeType: 'application/json',
-        content: new Uint8Array(body as ArrayBuffer),
-      });
-    },
-    invalidates: [],
+  return useFileExport({
+    mimeType: 'application/json',
+    downloadFile: (options) => callApi('get', '/account/export', options),
+    getFileName: () => `daymark-data-${getLocalDate(Date.now(), deviceLocale.timezone)}.json`,
   });
 }
