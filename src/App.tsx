@@ -22,12 +22,18 @@ import { CrashScreen } from '@/components/states/CrashScreen';
 import { createNavigationTheme, createPaperTheme } from '@/constants/libraryThemes';
 import { setApiUrl } from '@/lib/api/client';
 import { startConnectivityMonitor } from '@/lib/connectivityMonitor';
+import { discardCacheAfterCrash } from '@/lib/query/cachePersistence';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { LiveUpdates } from '@/lib/realtime/LiveUpdates';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 import { restoreTokens, useAuthStore, useUserId } from '@/stores/authStore';
+
+function handleRenderError(): void {
+  discardCacheAfterCrash();
+  void hideSplashScreen();
+}
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const isDark = useColorScheme() === 'dark';
@@ -56,7 +62,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
           <KeyboardProvider>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={() => void hideSplashScreen()}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
                 <QueryProvider key={userId} userId={userId}>
                   <NavigationContainer theme={navigationTheme} onReady={() => void hideSplashScreen()}>
                     <BottomSheetModalProvider>

@@ -6,12 +6,15 @@ import { AppState } from 'react-native';
 import { createAccountStorage } from '@/lib/accountStorage';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { getSignedInState } from '@/stores/authStore';
+import { useConnectivityStore } from '@/stores/connectivityStore';
 
 import { serializeCache } from './serializeCache';
 
 /** Change it with the shape of any query's data; a cache of another version is discarded. */
 const FORMAT_VERSION = '1';
+const STORAGE_NAME = 'query-cache';
 const SAVE_DELAY_MS = 1000;
+/** The query actions that can change what is stored; a `not_found` error removes an entry. */
 const DATA_ACTIONS = ['success', 'setState', 'error'];
 
 interface CachePersistence {
@@ -25,10 +28,16 @@ function shouldDehydrateQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && !meta?.isTransient && !hasErrorCode(state.error, 'not_found');
 }
 
+/** Stored data that breaks a screen would break it at every start. Offline it stays, since nothing could replace it. */
+export function discardCacheAfterCrash(): void {
+  const userId = getSignedInState()?.userId;
+  if (userId && useConnectivityStore.getState().isOnline) void createAccountStorage(userId).removeItem(STORAGE_NAME);
+}
+
 export function startCachePersistence(queryClient: QueryClient, userId: string): CachePersistence {
   const persister = createAsyncStoragePersister({
     storage: createAccountStorage(userId),
-    key: 'query-cache',
+    key: STORAGE_NAME,
     serialize: serializeCache,
     throttleTime: 0,
   });

@@ -47,6 +47,18 @@ test('a cache of another format version is discarded', async () => {
   expect(await screen.findByText('Not on this phone yet')).toBeVisible();
 });
 
+test('a stored cache that crashes a screen is discarded, so that the app can start again', async () => {
+  const { restartApp } = await openBookings();
+  const storedCache = (await storage.getItem('query-cache')) ?? '';
+  await storage.setItem('query-cache', storedCache.replace('"todaySessions"', '"renamedField"'));
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  restartApp();
+  await pressButton('Back to start').finally(() => consoleError.mockRestore());
+
+  expect(await screen.findByText('Hannah · 4 guests')).toBeVisible();
+});
+
 test('a forced sign-out removes the stored cache', async () => {
   const { server } = await openBookings();
   server.accessTokens.clear();

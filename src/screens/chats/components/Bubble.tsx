@@ -41,7 +41,7 @@ export function Bubble({ variant, text, caption }: Props): ReactElement {
 const styles = StyleSheet.create({
   travelerRow: { alignItems: 'flex-start' },
   ownRow: { alignItems: 'flex-end' },
-  bubble: { maxWidth: '80%', paddingHorizontal: 14, paddingVertical: 9, borderRadius: radii.xl, borderWidth: 1 },
+  bubble: { maxWidth: '84%', paddingHorizontal: 14, paddingVertical: 9, borderRadius: radii.xl, borderWidth: 1 },
   travelerBubble: { borderBottomLeftRadius: spacing.xs },
   ownBubble: { borderBottomRightRadius: spacing.xs },
   caption: { paddingHorizontal: 6, paddingTop: 2, fontSize: 12 },

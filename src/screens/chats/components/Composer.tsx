@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Input } from '@/components/form/Input';
 import { IconButton } from '@/components/IconButton';
@@ -18,6 +18,7 @@ import { ThreadFooter } from './ThreadFooter';
 
 /** Longer than the reconnection after an access token expires. */
 const RECONNECTING_HINT_DELAY_MS = 3000;
+const LINE_HEIGHT = 22;
 
 function DisconnectedHint(): ReactElement | null {
   const { t } = useTranslation();
@@ -45,11 +46,14 @@ interface Props {
 /** Stays editable while disconnected, since disabling an input closes the keyboard in the middle of a word. */
 export function Composer({ thread, onSend }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isConnected = useIsConnected();
   const text = useChatStore((state) => state.composerTexts[thread.id] ?? '');
   const length = countCodePoints(text.trim());
   const excessLength = length - limits.MessageSendPayload.text.maxLength;
   const label = t('chats.composer.placeholder', { name: thread.travelerFirstName });
+  // A multiline input would otherwise grow to fit a placeholder with a long name.
+  const emptyHeight = LINE_HEIGHT * fontScale + 2 * spacing.md;
 
   const sendText = (): void => {
     // A second tap can arrive before the button has rendered as disabled.
@@ -75,7 +79,7 @@ export function Composer({ thread, onSend }: Props): ReactElement {
           onChangeText={(nextText) => setComposerText(thread.id, nextText)}
           hasError={excessLength > 0}
           frameStyle={styles.frame}
-          style={styles.input}
+          style={[styles.input, text === '' && { height: emptyHeight }]}
         />
         <IconButton
           variant="primary"
@@ -93,6 +97,6 @@ export function Composer({ thread, onSend }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   frame: { flex: 1, minHeight: 48, borderRadius: 24 },
-  input: { minHeight: 46, maxHeight: 120, paddingHorizontal: spacing.lg },
+  input: { minHeight: 46, maxHeight: 120, lineHeight: LINE_HEIGHT, paddingHorizontal: spacing.lg },
   send: { width: 48, height: 48 },
 });
