@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '@/constants/theme';
@@ -86,14 +86,15 @@ export type IllustrationName = keyof typeof SUBJECTS;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const colors = useColors();
+  const clipPathId = useId();
   return (
     <Svg aria-hidden width={200} height={140} viewBox="0 0 200 140">
       <Defs>
-        <ClipPath id={`backdrop-${name}`}>
+        <ClipPath id={clipPathId}>
           <Rect width={200} height={140} rx={70} />
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#backdrop-${name})`}>
+      <G clipPath={`url(#${clipPathId})`}>
         <Rect width={200} height={140} fill={colors.warningTint} />
         <Circle cx={152} cy={46} r={19} fill={colors.brand} />
         <Path d="m0 108 36-34 44 36 46-14 40-16 34 26v34H0z" fill={colors.brandMuted} />
