@@ -347,6 +347,8 @@ paths:
       operationId: saveOffering
       tags: [offerings]
       summary: Create or update; 409 for a stale version with other content
+      description: >-
+        `version` 0 creates the offering. A higher `version` of a deleted offering is 404.
       parameters:
         - { $ref: '#/components/parameters/ResourceId' }
       requestBody:
@@ -375,6 +377,10 @@ paths:
       operationId: publishOffering
       tags: [offerings]
       summary: Publish; 422 lists every unmet requirement
+      description: >-
+        The errors are `required` on title, description, photos, priceMinor, minGroup, maxGroup,
+        durationMin, meetingPoint, meetingPoint.label and sessions; `too_short` on title; and
+        `below_min_group` on maxGroup.
       parameters:
         - { $ref: '#/components/parameters/ResourceId' }
       responses:
@@ -445,6 +451,9 @@ paths:
       operationId: uploadPhoto
       tags: [offerings]
       summary: Append a photo of at most 15 MiB and 50 megapixels
+      description: >-
+        Too many bytes are 413. The field errors are `unsupported_image` and `too_large` (pixels) on
+        file, and `too_many` on photos.
       parameters:
         - { $ref: '#/components/parameters/ResourceId' }
       requestBody:
@@ -809,6 +818,8 @@ paths:
       operationId: listBookings
       tags: [bookings]
       summary: Bookings by start time; descending for the past and cancelled tabs and for a search of all tabs
+      description: >-
+        A term of `q` with fewer than 3 characters matches only the start of a word.
       parameters:
         - name: tab
           in: query
@@ -1003,6 +1014,8 @@ paths:
       operationId: listThreads
       tags: [threads]
       summary: Threads, most recent first
+      description: >-
+        `unread=false` and `hasMessages=false` apply no filter.
       parameters:
         - name: unread
           in: query
@@ -1066,6 +1079,8 @@ paths:
       operationId: saveSavedReply
       tags: [saved-replies]
       summary: Create or update a saved reply; at most 50 exist
+      description: >-
+        The 51st reply is 422 with `too_many` on savedReplies.
       parameters:
         - { $ref: '#/components/parameters/ResourceId' }
       requestBody:
@@ -1167,6 +1182,9 @@ paths:
       operationId: searchGeo
       tags: [geo]
       summary: Search the bundled place data; the position only ranks
+      description: >-
+        Finds towns, regions, countries, airports and pasted coordinates, and an address by its
+        town. The data holds no streets or landmarks.
       parameters:
         - name: q
           in: query
@@ -1246,6 +1264,10 @@ paths:
       operationId: createConsumerBooking
       tags: [consumer]
       summary: Store a paid booking
+      description: >-
+        A group size outside minGroup and maxGroup is 422 on participants. The 409 codes are
+        `not_on_sale`, `no_seats`, `price_mismatch`, and `id_conflict` for an id that has another
+        sessionId or travelerId.
       security:
         - consumerApiKey: []
       requestBody:
@@ -1319,6 +1341,9 @@ paths:
       operationId: sendConsumerMessage
       tags: [consumer]
       summary: Send as the traveler
+      description: >-
+        The id of a stored message with other text is 409 `id_conflict`. A closed thread is 409
+        `thread_closed`.
       security:
         - consumerApiKey: []
       parameters:
@@ -1486,7 +1511,7 @@ components:
       schema: { type: boolean, default: true }
   responses:
     ProblemResponse:
-      description: 400 unparsable; 401 credential; 404 missing or another partner's; 409 state conflict; 413 too large; 422 field errors; 429 with Retry-After; 503 database unreachable.
+      description: 400 unparsable; 401 credential; 404 missing or another partner's; 409 state conflict; 413 too large; 422 field errors; 429 with Retry-After; 503 database unreachable or timeout.
       content:
         application/problem+json:
           schema: { $ref: '#/components/schemas/Problem' }
@@ -2561,6 +2586,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         partnerId: { type: string, format: uuid }
+        businessName: { type: string, description: The partner's name; only in the back office's responses. }
         periodStart: { type: string, format: date }
         periodEnd: { type: string, format: date }
         currency: { type: string }
@@ -2909,7 +2935,12 @@ components:
           x-oapi-codegen-extra-tags: { binding: max=1000 }
     SocketAck:
       type: object
-      description: Acknowledges each client event. `message` answers `message:send`.
+      description: >-
+        Acknowledges each client event. `message` answers `message:send`. Any event may be refused
+        with `unavailable` or `internal`. A refused handshake has its code as the error message:
+        `unauthorized`, `unavailable`, `profile_required` or `deletion_pending`. When a token
+        expires or is revoked, or events were lost, the server closes the transport, and the client
+        reconnects and refetches.
       required: [ok]
       properties:
         ok: { type: boolean }

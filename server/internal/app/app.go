@@ -39,6 +39,8 @@ type Dependencies struct {
 	Clock      database.Clock
 	Logger     *slog.Logger
 	MailSender mail.Sender
+	// PasswordHashCost is bcrypt's cost; 0 means its default.
+	PasswordHashCost int
 	// AllowCrossOrigin accepts socket handshakes from a browser on another origin. Phones do not need it.
 	AllowCrossOrigin bool
 }
@@ -78,6 +80,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	}
 
 	authService := auth.NewService(store, settings.JWTSecret)
+	authService.Hasher.Cost = dependencies.PasswordHashCost
 	photos, err := photo.NewStore(settings.PhotoDirectory)
 	if err != nil {
 		return nil, err

@@ -21,6 +21,7 @@ func listJobs(services *httpapi.Server) []jobs.Job {
 		{Name: "close_expired_threads", Interval: time.Minute, Run: services.Chat.CloseExpiredThreads},
 		{Name: "complete_ended_sessions", Interval: time.Minute, Run: services.Sessions.CompleteEndedSessions},
 		{Name: "erase_due_accounts", Interval: 10 * time.Minute, Run: services.Accounts.EraseDueAccounts},
+		{Name: "delete_unreferenced_photo_files", Interval: 10 * time.Minute, Run: services.Offerings.DeleteUnreferencedFiles},
 		{Name: "delete_expired_credentials", Interval: 10 * time.Minute, Run: services.Auth.DeleteExpiredCredentials},
 		{Name: "process_settlement_runs", Interval: 10 * time.Second, Run: services.Settlements.ProcessRuns},
 		{Name: "send_queued_emails", Interval: 2 * time.Second, Run: services.Mail.SendQueuedEmails},

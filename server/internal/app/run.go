@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"net"
 	"net/http"
 	"time"
 
@@ -15,9 +16,10 @@ import (
 )
 
 const (
-	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 30 * time.Second
+	// writeTimeout exceeds the largest REQUEST_TIMEOUT, and lets a photo arrive on a weak signal.
+	writeTimeout    = time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 30 * time.Second
 )
 
 // Run serves and runs the jobs until ctx is cancelled, then finishes the requests in flight.
@@ -36,15 +38,24 @@ func (a *App) Run(ctx context.Context) error {
 }
 
 func (a *App) serveHTTP(ctx context.Context, variableName, address string, handler http.Handler) error {
-	server := &http.Server{Addr: address, Handler: handler, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
-	listenErrors := make(chan error, 1)
-	go func() { listenErrors <- server.ListenAndServe() }()
-	a.dependencies.Logger.Info("listening", "variable", variableName, "address", address)
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on %s: %w", variableName, err)
+	}
+	// A WebSocket upgrade clears these timeouts, and httpapi extends them for uploads and exports.
+	server := &http.Server{
+		Handler: handler, ReadTimeout: a.dependencies.Config.RequestTimeout, WriteTimeout: writeTimeout, IdleTimeout: idleTimeout,
+	}
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- server.Serve(listener) }()
+	logger := a.dependencies.Logger.With("variable", variableName, "address", listener.Addr().String())
+	logger.Info("listening")
 
 	select {
-	case err := <-listenErrors:
-		return fmt.Errorf("listen on %s: %w", variableName, err)
+	case err := <-serveErrors:
+		return fmt.Errorf("serve on %s: %w", variableName, err)
 	case <-ctx.Done():
+		logger.Info("shutting down")
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownCtx)

@@ -26,7 +26,7 @@ var (
 
 // SignUp creates an account and signs it in.
 func (s *Service) SignUp(ctx context.Context, credentials openapi.Credentials) (tokens openapi.TokenPair, err error) {
-	passwordHash, err := s.hasher.hashPassword(ctx, credentials.Password)
+	passwordHash, err := s.Hasher.hashPassword(ctx, credentials.Password)
 	if err != nil {
 		return tokens, err
 	}
@@ -70,7 +70,7 @@ func (s *Service) ChangePassword(ctx context.Context, identity Identity, input o
 	if err := s.requirePassword(ctx, user, input.CurrentPassword, errIncorrectPassword); err != nil {
 		return err
 	}
-	passwordHash, err := s.hasher.hashPassword(ctx, input.NewPassword)
+	passwordHash, err := s.Hasher.hashPassword(ctx, input.NewPassword)
 	if err != nil {
 		return err
 	}
@@ -86,7 +86,7 @@ func (s *Service) ChangePassword(ctx context.Context, identity Identity, input o
 }
 
 func (s *Service) requirePassword(ctx context.Context, user model.User, password string, mismatchError error) error {
-	isMatch, err := s.hasher.verifyPassword(ctx, user.PasswordHash, password)
+	isMatch, err := s.Hasher.verifyPassword(ctx, user.PasswordHash, password)
 	if err == nil && !isMatch {
 		return mismatchError
 	}

@@ -10,7 +10,7 @@ import (
 
 func TestUnknownAccountAlsoNeedsHashWorker(t *testing.T) {
 	t.Parallel()
-	hasher := &passwordHasher{workers: semaphore.NewWeighted(0)}
+	hasher := &PasswordHasher{workers: semaphore.NewWeighted(0)}
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 

@@ -69,7 +69,7 @@ func (s *Service) ResetPassword(ctx context.Context, input openapi.ResetPassword
 	if err != nil {
 		return err
 	}
-	passwordHash, err := s.hasher.hashPassword(ctx, input.Password)
+	passwordHash, err := s.Hasher.hashPassword(ctx, input.Password)
 	if err != nil {
 		return err
 	}

@@ -18,12 +18,12 @@ import (
 type Service struct {
 	Store     *database.Store
 	JWTSecret []byte
-	hasher    *passwordHasher
+	Hasher    *PasswordHasher
 }
 
 // NewService returns a Service that signs its tokens with jwtSecret.
 func NewService(store *database.Store, jwtSecret string) *Service {
-	return &Service{Store: store, JWTSecret: []byte(jwtSecret), hasher: newPasswordHasher()}
+	return &Service{Store: store, JWTSecret: []byte(jwtSecret), Hasher: newPasswordHasher()}
 }
 
 // Identity is the caller that an access token stands for.

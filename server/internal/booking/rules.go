@@ -54,9 +54,7 @@ func canSetArrivedCount(booking *model.Booking, _ time.Time) bool {
 }
 
 func holdsSeats(status openapi.BookingStatus) bool {
-	return slices.Contains([]openapi.BookingStatus{
-		openapi.BookingStatusPending, openapi.BookingStatusConfirmed, openapi.BookingStatusCompleted, openapi.BookingStatusNoShow,
-	}, status)
+	return slices.Contains(model.SeatHoldingStatuses, status)
 }
 
 var partnerActions = []struct {

@@ -46,7 +46,7 @@ func lockGuestThreads(tx *database.Tx, partnerID, sessionID uuid.UUID) ([]model.
 	}
 	var threads []model.ChatThread
 	err := tx.LockRows().Where(`booking_id = ANY(ARRAY(
-		SELECT id FROM bookings WHERE session_id = ? AND status IN ('pending', 'confirmed', 'completed', 'no_show')
-	))`, sessionID).Find(&threads).Error
+		SELECT id FROM bookings WHERE session_id = ? AND status IN ?
+	))`, sessionID, model.SeatHoldingStatuses).Find(&threads).Error
 	return threads, err
 }

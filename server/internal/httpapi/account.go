@@ -15,7 +15,6 @@ func (s *Server) GetAccount(c *gin.Context) {
 
 // ExportAccount handles GET /account/export.
 func (s *Server) ExportAccount(c *gin.Context) {
-	c.Header("Cache-Control", "no-store")
 	respondDownload(c, "application/json", "daymark-account.json", func(output io.Writer) error {
 		return s.Accounts.ExportAccount(c.Request.Context(), getIdentity(c).UserID, output)
 	})

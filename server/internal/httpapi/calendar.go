@@ -38,7 +38,5 @@ func (s *Server) GetCalendarFeedFile(c *gin.Context, token string) {
 		respondError(c, err)
 		return
 	}
-	// A cached copy would outlive the revocation of its address.
-	c.Header("Cache-Control", "no-store")
 	c.Data(http.StatusOK, "text/calendar; charset=utf-8", []byte(content))
 }

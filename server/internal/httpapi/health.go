@@ -1,10 +1,14 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 )
+
+const readinessTimeout = 2 * time.Second
 
 // GetHealth handles GET /healthz.
 func (s *Server) GetHealth(c *gin.Context) {
@@ -18,5 +22,7 @@ func (s *Server) HeadHealth(c *gin.Context) {
 
 // GetReadiness handles GET /readyz.
 func (s *Server) GetReadiness(c *gin.Context) {
-	respondStatus(c, http.StatusOK, s.Store.NewQuery(c.Request.Context()).Exec("SELECT 1").Error)
+	ctx, cancel := context.WithTimeout(c.Request.Context(), readinessTimeout)
+	defer cancel()
+	respondStatus(c, http.StatusOK, s.Store.NewQuery(ctx).Exec("SELECT 1").Error)
 }

@@ -72,7 +72,7 @@ func (s *Server) ResetPassword(c *gin.Context) {
 func (s *Server) submitResetForm(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes)
 	if err := c.Request.ParseForm(); err != nil {
-		respondError(c, newBodyError(err))
+		respondError(c, newBodyError(c, err))
 		return
 	}
 	input := openapi.ResetPasswordInput{Code: strings.TrimSpace(c.PostForm("code")), Password: c.PostForm("password")}
@@ -106,9 +106,7 @@ func respondResetPage(c *gin.Context, page resetPage, err error) {
 	page.StyleNonce = rand.Text()
 	c.Header("Content-Security-Policy",
 		"default-src 'none'; style-src 'nonce-"+page.StyleNonce+"'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'")
-	c.Header("Cache-Control", "no-store")
 	c.Header("Referrer-Policy", "no-referrer")
-	c.Header("X-Content-Type-Options", "nosniff")
 	c.Render(status, render.HTML{Template: resetPageTemplate, Data: page})
 }
 

@@ -54,7 +54,6 @@ func (s *Server) GetPhotoFile(c *gin.Context, fileName string) {
 	defer file.Close()
 	c.Header("Cache-Control", "public, max-age=31536000, immutable")
 	c.Header("Content-Type", "image/jpeg")
-	c.Header("X-Content-Type-Options", "nosniff")
 	http.ServeContent(c.Writer, c.Request, fileName, time.Time{}, file)
 }
 
@@ -94,7 +93,7 @@ func parseUploadForm(c *gin.Context) error {
 	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError || err == nil {
 		return err
 	}
-	return newBodyError(err)
+	return newBodyError(c, err)
 }
 
 func getUploadPhotoID(c *gin.Context) (uuid.UUID, error) {
@@ -104,7 +103,7 @@ func getUploadPhotoID(c *gin.Context) (uuid.UUID, error) {
 	}
 	photoID, err := uuid.Parse(value)
 	if err != nil {
-		return uuid.Nil, apperror.NewValidation("photoId is not a UUID", openapi.FieldError{Field: "photoId", Code: openapi.FieldErrorCodeInvalid})
+		return uuid.Nil, newInvalidFieldError("photoId", "is not a UUID")
 	}
 	return photoID, nil
 }

@@ -5,9 +5,12 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"net/http"
+	"slices"
 
 	"github.com/gin-gonic/gin"
+	"github.com/samber/lo"
 
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/openapi"
@@ -21,12 +24,15 @@ const maxJSONBodyBytes = 1 << 20
 func bindJSON[Input any](c *gin.Context) (Input, bool) {
 	var input Input
 	content, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
-	if err == nil && len(content) > 0 {
-		err = json.Unmarshal(content, &input)
-	}
 	if err != nil {
-		respondError(c, newBodyError(err))
+		respondError(c, newBodyError(c, err))
 		return input, false
+	}
+	if len(content) > 0 {
+		if err := json.Unmarshal(content, &input); err != nil {
+			respondError(c, newDecodeError[Input](content, err))
+			return input, false
+		}
 	}
 	return input, validateInput(c, &input)
 }
@@ -41,15 +47,40 @@ func validateInput(c *gin.Context, input any) bool {
 	return err == nil
 }
 
-func newBodyError(err error) error {
+// newBodyError classifies a failure to read the request body.
+func newBodyError(c *gin.Context, err error) error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(openapi.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", sizeError.Limit)
 	}
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
-		return apperror.NewValidation(
-			fmt.Sprintf("%s cannot hold a JSON %s", typeError.Field, typeError.Value),
-			openapi.FieldError{Field: typeError.Field, Code: openapi.FieldErrorCodeInvalid},
-		)
+	if c.Request.Context().Err() != nil {
+		// The client stalled or left. It repeats a request whose connection failed, but not one that got a 4xx.
+		c.Set(incompleteResponseKey, true)
+		return fmt.Errorf("read request body: %w", err)
 	}
+	return newUnparsableError(err)
+}
+
+func newDecodeError[Input any](content []byte, err error) error {
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
+		return newInvalidFieldError(typeError.Field, "cannot hold a JSON "+typeError.Value)
+	}
+	// encoding/json names no field in the error of a UUID or a date, so each member is decoded alone.
+	var members map[string]json.RawMessage
+	if json.Unmarshal(content, &members) == nil {
+		for _, name := range slices.Sorted(maps.Keys(members)) {
+			member := lo.Must(json.Marshal(map[string]json.RawMessage{name: members[name]}))
+			if json.Unmarshal(member, new(Input)) != nil {
+				return newInvalidFieldError(name, "does not have the format that its schema requires")
+			}
+		}
+	}
+	return newUnparsableError(err)
+}
+
+func newInvalidFieldError(field, violation string) error {
+	return apperror.NewValidation(field+" "+violation, openapi.FieldError{Field: field, Code: openapi.FieldErrorCodeInvalid})
+}
+
+func newUnparsableError(err error) error {
 	return apperror.New(openapi.ErrorCodeMalformedRequest, "request body is unparsable: %v", err)
 }

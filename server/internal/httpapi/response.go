@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"net/http"
 
@@ -35,6 +36,10 @@ func classifyError(c *gin.Context, err error) *apperror.Error {
 		return appError
 	}
 	_ = c.Error(err)
+	// An expired deadline surfaces as various errors, such as sql.ErrTxDone.
+	if errors.Is(c.Request.Context().Err(), context.DeadlineExceeded) {
+		return apperror.New(openapi.ErrorCodeUnavailable, "request exceeded its timeout")
+	}
 	if database.IsUnavailable(err) {
 		return apperror.New(openapi.ErrorCodeUnavailable, "database is unreachable")
 	}

@@ -9,6 +9,11 @@ import (
 	"daymark/server/internal/openapi"
 )
 
+// SeatHoldingStatuses are the statuses of the bookings that a session's BookedCount sums.
+var SeatHoldingStatuses = []openapi.BookingStatus{
+	openapi.BookingStatusPending, openapi.BookingStatusConfirmed, openapi.BookingStatusCompleted, openapi.BookingStatusNoShow,
+}
+
 // Booking is a traveler's paid reservation of seats in a session.
 type Booking struct {
 	ID                 uuid.UUID

@@ -1,6 +1,10 @@
 package model
 
-import "github.com/google/uuid"
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
 
 // OfferingPhoto is one photo of an offering. The lowest Position is the cover.
 type OfferingPhoto struct {
@@ -8,4 +12,11 @@ type OfferingPhoto struct {
 	ID         uuid.UUID
 	FileKey    string
 	Position   int
+}
+
+// PhotoFileCheck asks a job to delete the files of FileKey unless an OfferingPhoto refers to them.
+type PhotoFileCheck struct {
+	ID        int64
+	FileKey   string
+	CreatedAt time.Time
 }

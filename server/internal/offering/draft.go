@@ -14,23 +14,30 @@ import (
 
 // DuplicateOffering returns a new draft with the offering's content, its own photo files and no sessions.
 func (s *Service) DuplicateOffering(ctx context.Context, partnerID, offeringID uuid.UUID) (openapi.Offering, error) {
+	if _, err := s.GetOffering(ctx, partnerID, offeringID); err != nil {
+		return openapi.Offering{}, err
+	}
+	// The number of photos is final only under the lock, and the keys must be committed before that.
+	fileKeys, err := s.reserveFileKeys(ctx, maxPhotoCount)
+	if err != nil {
+		return openapi.Offering{}, err
+	}
 	draftID := model.NewID()
 	var (
 		copies       []model.OfferingPhoto
 		isReferenced bool
 	)
 	// The source's lock keeps its files from being deleted during the copy.
-	err := s.transactOnOffering(ctx, partnerID, offeringID, func(tx *database.Tx, source *model.Offering) error {
+	err = s.transactOnOffering(ctx, partnerID, offeringID, func(tx *database.Tx, source *model.Offering) error {
 		photos, err := findPhotos(tx.DB, source.ID)
 		if err != nil {
 			return err
 		}
-		for _, original := range photos {
-			fileKey, err := s.Photos.CopyFiles(original.FileKey)
-			if err != nil {
+		for index, original := range photos {
+			if err := s.Photos.CopyFiles(original.FileKey, fileKeys[index]); err != nil {
 				return err
 			}
-			copies = append(copies, model.OfferingPhoto{OfferingID: draftID, ID: model.NewID(), FileKey: fileKey})
+			copies = append(copies, model.OfferingPhoto{OfferingID: draftID, ID: model.NewID(), FileKey: fileKeys[index]})
 		}
 		draft := *source
 		draft.ID, draft.Status, draft.Version, draft.CreatedAt = draftID, openapi.OfferingStatusDraft, 1, time.Time{}
@@ -66,6 +73,9 @@ func (s *Service) DeleteDraft(ctx context.Context, partnerID, offeringID uuid.UU
 			return err
 		}
 		if err := tx.Where("offering_id = ?", draft.ID).Delete(&model.Session{}).Error; err != nil {
+			return err
+		}
+		if err := scheduleFileChecks(tx.DB, listFileKeys(photos)); err != nil {
 			return err
 		}
 		emitUpdate(tx, draft)

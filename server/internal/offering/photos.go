@@ -32,8 +32,12 @@ func (s *Service) AddPhoto(ctx context.Context, partnerID, offeringID, photoID u
 	if err != nil {
 		return openapi.Offering{}, err
 	}
-	fileKey, err := s.Photos.WriteFiles(renditions)
+	fileKeys, err := s.reserveFileKeys(ctx, 1)
 	if err != nil {
+		return openapi.Offering{}, err
+	}
+	fileKey := fileKeys[0]
+	if err := s.Photos.WriteFiles(fileKey, renditions); err != nil {
 		return openapi.Offering{}, err
 	}
 
@@ -93,7 +97,10 @@ func (s *Service) DeletePhoto(ctx context.Context, partnerID, offeringID, photoI
 		if err := replacePhotos(tx, offering, slices.Delete(photos, index, index+1)); err != nil {
 			return err
 		}
-		return checkContent(offering)
+		if err := checkContent(offering); err != nil {
+			return err
+		}
+		return scheduleFileChecks(tx.DB, []string{fileKey})
 	})
 	if err == nil {
 		s.deleteFiles(ctx, fileKey)

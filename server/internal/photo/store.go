@@ -44,28 +44,32 @@ func GetThumbnailURL(fileKey string) string {
 	return urlPrefix + fileKey + thumbnailSuffix
 }
 
-// WriteFiles stores renditions and returns their file key once they are durable. An error leaves no file.
-func (s *Store) WriteFiles(renditions Renditions) (string, error) {
-	fileKey := rand.Text()
+// GenerateFileKey returns a file key that cannot be guessed.
+func GenerateFileKey() string {
+	return rand.Text()
+}
+
+// WriteFiles stores renditions under fileKey and returns once they are durable. An error leaves no file.
+func (s *Store) WriteFiles(fileKey string, renditions Renditions) error {
 	err := errors.Join(
 		s.writeFile(fileKey+displaySuffix, renditions.Display),
 		s.writeFile(fileKey+thumbnailSuffix, renditions.Thumbnail),
 		s.syncDirectory(),
 	)
 	if err != nil {
-		return "", fmt.Errorf("write to PHOTO_DIRECTORY: %w", errors.Join(err, s.DeleteFiles([]string{fileKey})))
+		return fmt.Errorf("write to PHOTO_DIRECTORY: %w", errors.Join(err, s.DeleteFiles([]string{fileKey})))
 	}
-	return fileKey, nil
+	return nil
 }
 
-// CopyFiles stores a copy of a photo and returns the copy's file key.
-func (s *Store) CopyFiles(fileKey string) (string, error) {
+// CopyFiles stores a copy of a photo under copyFileKey.
+func (s *Store) CopyFiles(fileKey, copyFileKey string) error {
 	display, displayErr := os.ReadFile(s.getPath(fileKey + displaySuffix))
 	thumbnail, thumbnailErr := os.ReadFile(s.getPath(fileKey + thumbnailSuffix))
 	if err := errors.Join(displayErr, thumbnailErr); err != nil {
-		return "", fmt.Errorf("read from PHOTO_DIRECTORY: %w", err)
+		return fmt.Errorf("read from PHOTO_DIRECTORY: %w", err)
 	}
-	return s.WriteFiles(Renditions{Display: display, Thumbnail: thumbnail})
+	return s.WriteFiles(copyFileKey, Renditions{Display: display, Thumbnail: thumbnail})
 }
 
 // DeleteFiles deletes the files of each photo. A file that is already gone is not an error.

@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -48,7 +49,8 @@ func newRelay(settings config.Config, logger *slog.Logger, connections *registry
 	}
 	options, err := redis.ParseURL(settings.RedisURL)
 	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+		// The parser's error quotes the URL, including its password.
+		return nil, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
 	}
 	options.DialTimeout, options.ReadTimeout, options.WriteTimeout = redisTimeout, redisTimeout, redisTimeout
 	// The relay retries by itself, and a repeated PUBLISH could deliver an event twice.

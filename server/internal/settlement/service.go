@@ -39,7 +39,11 @@ func (s *Service) ListAllSettlements(ctx context.Context, params openapi.ListBac
 	if params.Status != nil {
 		query = query.Where("status = ?", *params.Status)
 	}
-	return s.findPage(ctx, query, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}, params.IncludeBookingIds)
+	page, err := s.findPage(ctx, query, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}, params.IncludeBookingIds)
+	if err != nil {
+		return page, err
+	}
+	return page, s.addBusinessNames(ctx, page.Items)
 }
 
 // GetSettlement returns one of the partner's settlements.

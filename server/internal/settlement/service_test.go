@@ -85,3 +85,15 @@ func TestExportHoldsOnlySettlementsBookings(t *testing.T) {
 	assert.Equal(t, []string{"EUR", "100.00", "15.00", "85.00", settlementID}, records[0][5:])
 	assert.Equal(t, "attachment; filename=daymark-settlement-"+settlementID+".csv", response.Header.Get("Content-Disposition"))
 }
+
+func TestBackOfficeSeesBusinessName(t *testing.T) {
+	t.Parallel()
+	fixture := createSettlementFixture(t)
+	path := "/back-office/settlements/" + fixture.createSettlement(openapi.SettlementStatusScheduled).String()
+
+	page := testutil.DecodeJSON[openapi.SettlementPage](fixture.backOffice.Get("/back-office/settlements"), http.StatusOK)
+	updated := testutil.DecodeJSON[openapi.Settlement](fixture.backOffice.Patch(path, openapi.SettlementPatch{Status: "processing"}), http.StatusOK)
+
+	assert.Equal(t, new("Picos Trails"), page.Items[0].BusinessName)
+	assert.Equal(t, new("Picos Trails"), updated.BusinessName)
+}

@@ -43,7 +43,12 @@ func (s *Service) UpdateStatus(ctx context.Context, settlementID uuid.UUID, patc
 	if err != nil {
 		return openapi.Settlement{}, err
 	}
-	return s.loadView(ctx, row, nil)
+	views, err := s.loadViews(ctx, []model.Settlement{row}, nil)
+	if err != nil {
+		return openapi.Settlement{}, err
+	}
+	err = s.addBusinessNames(ctx, views)
+	return views[0], err
 }
 
 func applyPatch(tx *database.Tx, row *model.Settlement, patch openapi.SettlementPatch) error {

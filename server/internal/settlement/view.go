@@ -59,3 +59,17 @@ func (s *Service) loadViews(ctx context.Context, rows []model.Settlement, includ
 	}
 	return views, nil
 }
+
+// addBusinessNames tells the back office whom each of views pays.
+func (s *Service) addBusinessNames(ctx context.Context, views []openapi.Settlement) error {
+	partnerIDs := database.UUIDArray(lo.Map(views, func(view openapi.Settlement, _ int) uuid.UUID { return view.PartnerID }))
+	var partners []model.Partner
+	if err := s.Store.NewQuery(ctx).Select("id", "business_name").Where("id = ANY(?)", partnerIDs).Find(&partners).Error; err != nil {
+		return err
+	}
+	partnersByID := lo.KeyBy(partners, func(partner model.Partner) uuid.UUID { return partner.ID })
+	for index := range views {
+		views[index].BusinessName = new(partnersByID[views[index].PartnerID].BusinessName)
+	}
+	return nil
+}

@@ -12,6 +12,7 @@ import (
 
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/app"
@@ -50,6 +51,7 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 		Config: config.Config{
 			DatabaseURL:            CreateDatabase(t),
 			RedisURL:               RedisURL,
+			RequestTimeout:         2 * time.Minute,
 			PublicURL:              "https://api.daymark.test",
 			JWTSecret:              "test-jwt-secret-of-at-least-32-bytes",
 			ConsumerAPIKey:         "test-consumer-api-key",
@@ -58,9 +60,10 @@ func NewServer(t testing.TB, options ...func(dependencies *app.Dependencies)) *S
 			MailFrom:               "Daymark <no-reply@daymark.test>",
 			AuthRateLimitPerMinute: 1000,
 		},
-		Clock:      clock,
-		MailSender: sentMail,
-		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:            clock,
+		MailSender:       sentMail,
+		PasswordHashCost: bcrypt.MinCost,
+		Logger:           slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	return startServer(t, clock, sentMail, dependencies, options)
 }

@@ -10,15 +10,17 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// TCPProxy is a loopback proxy that a test puts in front of Redis or PostgreSQL to simulate an outage.
+// TCPProxy is a loopback proxy that a test puts in front of Redis, PostgreSQL or SMTP to simulate an outage.
 type TCPProxy struct {
 	// URL is the target's URL with the proxy's address.
 	URL string
 
+	t             testing.TB
 	targetAddress string
 	mutex         sync.Mutex
 	isDisabled    bool
 	connections   []net.Conn
+	pauseMutex    sync.RWMutex
 }
 
 // NewTCPProxy forwards to the host and port of targetURL until the test ends.
@@ -28,7 +30,7 @@ func NewTCPProxy(t testing.TB, targetURL string) *TCPProxy {
 	require.NoError(t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	proxy := &TCPProxy{targetAddress: parsedURL.Host}
+	proxy := &TCPProxy{t: t, targetAddress: parsedURL.Host}
 	parsedURL.Host = listener.Addr().String()
 	proxy.URL = parsedURL.String()
 
@@ -66,6 +68,14 @@ func (p *TCPProxy) Enable() {
 	p.isDisabled = false
 }
 
+// Pause keeps the connections open and accepts new ones, but forwards nothing until resume is called.
+func (p *TCPProxy) Pause() (resume func()) {
+	p.pauseMutex.Lock()
+	resume = sync.OnceFunc(p.pauseMutex.Unlock)
+	p.t.Cleanup(resume)
+	return resume
+}
+
 func (p *TCPProxy) forwardConnection(client net.Conn) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
@@ -79,11 +89,23 @@ func (p *TCPProxy) forwardConnection(client net.Conn) {
 		return
 	}
 	p.connections = append(p.connections, client, target)
-	go copyAndClose(client, target)
-	go copyAndClose(target, client)
+	go p.copyAndClose(client, target)
+	go p.copyAndClose(target, client)
 }
 
-func copyAndClose(destination, source net.Conn) {
-	_, _ = io.Copy(destination, source)
+func (p *TCPProxy) copyAndClose(destination, source net.Conn) {
+	_, _ = io.Copy(destination, pausableReader{source: source, pauseMutex: &p.pauseMutex})
 	_ = destination.Close()
+}
+
+type pausableReader struct {
+	source     io.Reader
+	pauseMutex *sync.RWMutex
+}
+
+func (r pausableReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.source.Read(buffer)
+	r.pauseMutex.RLock()
+	defer r.pauseMutex.RUnlock()
+	return byteCount, err
 }
