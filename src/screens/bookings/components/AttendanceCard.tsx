@@ -1,7 +1,7 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,9 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatDayAndTime } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
+import { ArrivalDialog } from '@/screens/guests/components/ArrivalDialog';
 import { useManualCheckIn, useUndoCheckIn } from '@/screens/guests/queries';
+import { useIsOnline } from '@/stores/connectivityStore';
 
 import { CompleteButton } from './CompleteButton';
 
@@ -21,20 +23,29 @@ interface Props {
   booking: Schemas['Booking'];
 }
 
-function AttendanceRow({ booking }: Props): ReactElement {
+function ArrivalRow({ booking, checkedInAt }: Props & { checkedInAt: string }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const { checkedInAt, participants: count } = booking;
-
-  if (checkedInAt) {
-    return (
+  const isOnline = useIsOnline();
+  const [isEditing, setIsEditing] = useState(false);
+  const { participants: count, allowedActions } = booking;
+  const isEditable = isOnline && count > 1 && allowedActions.includes('set_arrived_count');
+  return (
+    <>
       <ListRow
         leading={<IconBadge icon={UserCheck} tone="success" />}
         title={t('bookings.checkIn.arrived', { arrived: booking.arrivedCount ?? count, count })}
         subtitle={t('bookings.checkIn.done', { time: formatDayAndTime(checkedInAt, booking.timezone, now) })}
+        onPress={isEditable ? () => setIsEditing(true) : undefined}
       />
-    );
-  }
+      {isEditing && <ArrivalDialog booking={booking} onDismiss={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+function AttendanceRow({ booking }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (booking.checkedInAt) return <ArrivalRow booking={booking} checkedInAt={booking.checkedInAt} />;
   if (booking.status === 'no_show') {
     const isCorrectable = booking.allowedActions.includes('complete');
     return (
@@ -49,7 +60,7 @@ function AttendanceRow({ booking }: Props): ReactElement {
     <ListRow
       leading={<IconBadge icon={Users} tone="info" />}
       title={t('bookings.checkIn.notYet')}
-      subtitle={t('bookings.checkIn.expected', { count })}
+      subtitle={t('bookings.checkIn.expected', { count: booking.participants })}
     />
   );
 }
