@@ -90,6 +90,8 @@ const styles = StyleSheet.create({
   scanButton: {
     width: 56,
     height: 56,
+    // Raised above the bar, which leaves room for its label.
+    marginTop: -24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

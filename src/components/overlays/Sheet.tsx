@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
@@ -23,7 +24,6 @@ interface Props extends PropsWithChildren {
 /** Shown while it is mounted. Its content is rendered at the app's root, outside the screen's contexts. */
 export function Sheet({ title, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
 
@@ -44,10 +44,13 @@ export function Sheet({ title, onDismiss, children }: Props): ReactElement {
       onDismiss={onDismiss}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top + spacing.xl}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.xl }}
-      handleIndicatorStyle={{ backgroundColor: colors.inputBorder }}
+      // The library's own background and handle are announced as sliders, which they are not.
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
         <View style={styles.header}>
@@ -66,7 +69,24 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const colors = useColors();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.indicator, { backgroundColor: colors.inputBorder }]} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, pointerEvents: 'none' },
+  handle: { alignItems: 'center', padding: 10 },
+  indicator: { width: 32, height: 4, borderRadius: radii.full },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   title: { flex: 1 },
 });
