@@ -13,8 +13,6 @@ import { showSnackbar } from '@/stores/snackbarStore';
 import { indexListedBookings, listCachedBookings, storeBooking, updateBookingInLists } from './bookingCache';
 import { searchBookings } from './listFilter';
 
-export { storeBooking };
-
 type Booking = Schemas['Booking'];
 
 /** A search shows the matches that are already on the phone until the server answers. */

@@ -35,14 +35,16 @@ export const BookingCard = memo(function BookingCard({ booking }: { booking: Sch
           <View style={styles.row}>
             <Avatar name={booking.travelerFirstName} />
             <View style={styles.texts}>
-              <Text variant="rowTitle" numberOfLines={2}>
-                {t('bookings.nameAndGuests', { name: booking.travelerFirstName, count: booking.participants })}
-              </Text>
+              <View style={styles.titleRow}>
+                <Text variant="rowTitle" style={styles.title}>
+                  {t('bookings.nameAndGuests', { name: booking.travelerFirstName, count: booking.participants })}
+                </Text>
+                <Text variant="button">{formatMoney(booking.totalMinor, booking.currency)}</Text>
+              </View>
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
                 {booking.offeringTitle}
               </Text>
             </View>
-            <Text variant="button">{formatMoney(booking.totalMinor, booking.currency)}</Text>
           </View>
           <View style={styles.details}>
             <IconRow icon={Calendar} text={formatDayAndTime(booking.startsAt, booking.timezone, now)} />
@@ -69,6 +71,9 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  // A long amount moves below the name instead of squeezing it.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: '52%' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import type { Schemas } from '@/lib/api/types';
 import { formatMoney } from '@/lib/money';
@@ -12,10 +13,10 @@ import { isEarning } from '../describeBooking';
 export function PaymentCard({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { t } = useTranslation();
   const { currency, totalMinor, feeMinor } = booking;
-  const price = formatMoney(booking.unitPriceMinor, currency);
+  // With its no-break space, a long price would push the total out of a narrow card.
+  const price = formatMoney(booking.unitPriceMinor, currency).replace('\u00a0', ' ');
   return (
     <Card heading={t('bookings.payment.heading')}>
-      <ValueRow label={t('bookings.payment.policy')} value={t(`bookings.payment.policies.${booking.cancelPolicy}`)} />
       <ValueRow
         label={t('bookings.payment.total', { count: booking.participants, price })}
         value={formatMoney(totalMinor, currency)}
@@ -27,6 +28,9 @@ export function PaymentCard({ booking }: { booking: Schemas['Booking'] }): React
         label={t(booking.status === 'pending' ? 'bookings.payment.earnedIfAccepted' : 'bookings.payment.earned')}
         value={formatMoney(isEarning(booking) ? totalMinor - feeMinor : 0, currency)}
       />
+      <Text variant="caption" color="textSecondary">
+        {t(`bookings.payment.policies.${booking.cancelPolicy}`)}
+      </Text>
     </Card>
   );
 }

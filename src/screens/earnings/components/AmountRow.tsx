@@ -23,7 +23,7 @@ export function AmountRow({ leading, title, amount, detail, annotation, onPress 
         {leading}
         <View style={styles.lines}>
           <View style={styles.line}>
-            <Text variant="button" style={styles.text}>
+            <Text variant="button" style={styles.title}>
               {title}
             </Text>
             <Text variant="button" isTabular>
@@ -31,7 +31,7 @@ export function AmountRow({ leading, title, amount, detail, annotation, onPress 
             </Text>
           </View>
           <View style={styles.line}>
-            <Text variant="caption" color="textSecondary" style={styles.text}>
+            <Text variant="caption" color="textSecondary" style={styles.detail}>
               {detail}
             </Text>
             {annotation}
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: '52%' },
+  detail: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';
 import { formatLocalDate } from '@/lib/dateTime';
 import { formatMoney } from '@/lib/money';
@@ -25,15 +24,9 @@ export const SettledBookingRow = memo(function SettledBookingRow({
       detail={t('earnings.settlement.bookingDetail', {
         date: formatLocalDate(booking.localDate, 'dayMonth'),
         title: booking.offeringTitle,
+        gross: formatMoney(totalMinor, currency),
+        fee: formatMoney(feeMinor, currency),
       })}
-      annotation={
-        <Text variant="caption" color="textSecondary">
-          {t('earnings.settlement.bookingAmounts', {
-            gross: formatMoney(totalMinor, currency),
-            fee: formatMoney(feeMinor, currency),
-          })}
-        </Text>
-      }
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

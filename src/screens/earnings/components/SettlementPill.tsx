@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/Pill';
 import { settlementStatusTones } from '@/constants/statusTones';
 import type { Schemas } from '@/lib/api/types';
-import { formatShortDate, getLocalDate } from '@/lib/dateTime';
-import { useToday } from '@/lib/useToday';
+import { formatLocalDate, getLocalDate } from '@/lib/dateTime';
 import { useProfile } from '@/screens/account/queries';
 
 export function SettlementPill({
@@ -15,9 +14,8 @@ export function SettlementPill({
 }): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useProfile();
-  const today = useToday();
   const label = paidAt
-    ? t('earnings.settlements.paidOn', { date: formatShortDate(getLocalDate(paidAt, timezone), today) })
+    ? t('earnings.settlements.paidOn', { date: formatLocalDate(getLocalDate(paidAt, timezone), 'dayMonth') })
     : t(`earnings.settlements.status.${status}`);
   return <Pill tone={settlementStatusTones[status]} label={label} />;
 }

@@ -15,8 +15,11 @@ import type { MonthSummary } from '../monthSummaries';
 import { useOpenMonthBookings } from '../useOpenMonthBookings';
 import { MonthChart } from './MonthChart';
 
-/** In characters. A longer amount does not fit a 320 pt screen at display size. */
-const MAX_DISPLAY_LENGTH = 10;
+/** The largest size at which amount fits on one line of a 320 pt screen. */
+function selectAmountVariant(amount: string): 'display' | 'title' | 'headline' {
+  if (amount.length <= 10) return 'display';
+  return amount.length <= 14 ? 'title' : 'headline';
+}
 
 interface Props {
   month: string;
@@ -52,11 +55,7 @@ export function SummaryCard({ month, summary: { total, bars }, showsCurrency, on
             <Text variant="secondary" color="onNightSecondary">
               {netLabel}
             </Text>
-            <Text
-              variant={net.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-              color="onNight"
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant={selectAmountVariant(net)} color="onNight" maxFontSizeMultiplier={1.2}>
               {net}
             </Text>
           </View>
