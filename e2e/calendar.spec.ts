@@ -28,7 +28,7 @@ test('a storm day is cancelled with one message', async ({ app, backend, data, p
   await page.getByRole('radio', { name: 'Cancel sessions' }).click();
   await page.getByLabel('Message to guests').fill(message);
   await getButton(page, 'Cancel 2 sessions').click();
-  await expect(page.getByRole('dialog')).toContainText('2 bookings are cancelled and 3 guests will be notified');
+  await expect(page.getByRole('dialog')).toContainText('2 bookings will be cancelled and 3 guests notified');
   await getButton(page, 'Yes, cancel').click();
 
   await expect(page.getByRole('radio', { name: /3 March, 2 cancelled/ })).toBeVisible();

@@ -6,6 +6,7 @@ import { describeFieldError } from '@/lib/api/errorMessages';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { createTextSchema } from '@/lib/form/fieldSchemas';
+import { DEFAULT_CAPACITY } from '@/screens/sessions/schedule';
 
 type Input = Schemas['SessionChangeInput'];
 type Summary = Schemas['SessionChangeSummary'];
@@ -14,7 +15,6 @@ export type ChangeValues = Required<Input>;
 
 export const CHANGE_ACTIONS: Input['action'][] = ['stop_sales', 'resume_sales', 'set_capacity', 'cancel'];
 
-const DEFAULT_CAPACITY = 10;
 const { offeringIds: offeringLimits, capacity: capacityLimits, message: messageLimits } = limits.SessionChangeInput;
 
 export function createInitialChange(offerings: Schemas['Offering'][], date: string): ChangeValues {

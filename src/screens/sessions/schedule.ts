@@ -7,7 +7,7 @@ import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { addDaysToLocalDate, getLocalDate } from '@/lib/dateTime';
 
-const DEFAULT_CAPACITY = 10;
+export const DEFAULT_CAPACITY = 10;
 
 export interface ScheduleValues extends Required<Schemas['ScheduleInput']> {
   mode: 'single' | 'weekly';
@@ -16,14 +16,15 @@ export interface ScheduleValues extends Required<Schemas['ScheduleInput']> {
 /** The part of a schedule that decides when its sessions start. */
 export type ScheduleDates = Omit<Schemas['ScheduleInput'], 'capacity'>;
 
-export function createInitialSchedule(offering: Schemas['Offering'], today: string): ScheduleValues {
+/** suggestedCapacity is 0 for a draft that has neither a session nor a group size. */
+export function createInitialSchedule(today: string, suggestedCapacity: number): ScheduleValues {
   return {
     mode: 'single',
     startDate: addDaysToLocalDate(today, 1),
     endDate: '',
     weekdays: [],
     startTimes: [],
-    capacity: offering.maxGroup || DEFAULT_CAPACITY,
+    capacity: suggestedCapacity || DEFAULT_CAPACITY,
   };
 }
 

@@ -93,10 +93,9 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-    padding: 10,
+    justifyContent: 'space-evenly',
+    gap: spacing.xs,
+    paddingVertical: 10,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

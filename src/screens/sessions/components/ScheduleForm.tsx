@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,6 +12,7 @@ import { Stepper } from '@/components/form/Stepper';
 import { Screen } from '@/components/layout/Screen';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
+import { spacing } from '@/constants/theme';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
@@ -18,7 +20,7 @@ import { formatTimezone } from '@/lib/timezone';
 import { useToday } from '@/lib/useToday';
 import { getOfferingTitle } from '@/screens/offerings/formatting';
 
-import { useCreateSessions, useSchedulePreview } from '../queries';
+import { useCreateSessions, useOfferingSessions, useSchedulePreview } from '../queries';
 import {
   areDatesComplete,
   createInitialSchedule,
@@ -38,9 +40,10 @@ export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday(offering.timezone);
+  const nextSession = useOfferingSessions(offering.id, { from: today }).data?.pages[0]?.items[0];
   const createSessions = useCreateSessions(offering.id);
   const form = useApiForm({
-    initialValues: createInitialSchedule(offering, today),
+    initialValues: createInitialSchedule(today, nextSession?.capacity ?? offering.maxGroup),
     validationSchema: scheduleSchema,
     mapFieldError: (error) => ({ message: describeScheduleError(error) }),
     onSubmit: (values) => createSessions.mutateAsync({ ...getScheduleDates(values), capacity: values.capacity }),
@@ -79,7 +82,7 @@ export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): R
           value={values.mode}
           onChange={(mode) => form.setFieldValue('mode', mode)}
         />
-        <Card>
+        <Card style={styles.card}>
           {values.mode === 'weekly' ? (
             <WeekdaysField name="weekdays" label={t('sessions.editor.days')} />
           ) : (
@@ -107,3 +110,7 @@ export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+});

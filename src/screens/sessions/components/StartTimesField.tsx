@@ -3,11 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { Text } from '@/components/Text';
+import { radii } from '@/constants/theme';
 import { limits } from '@/lib/api/limits.gen';
 import { formatLocalTime } from '@/lib/dateTime';
 import { toggleItem } from '@/lib/toggleItem';
@@ -43,7 +45,10 @@ export function StartTimesField({ name, zoneLabel }: { name: string; zoneLabel: 
             onPress={() => setValue(toggleItem(times, time))}
           />
         ))}
-        <Chip
+        <Button
+          variant="tonal"
+          isCompact
+          style={styles.addButton}
           icon={Plus}
           label={t(times.length === 0 ? 'sessions.editor.addTimeSpoken' : 'sessions.editor.addTime')}
           accessibilityLabel={t('sessions.editor.addTimeSpoken')}
@@ -69,3 +74,7 @@ export function StartTimesField({ name, zoneLabel }: { name: string; zoneLabel: 
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { borderRadius: radii.full },
+});
