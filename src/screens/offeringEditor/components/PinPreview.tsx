@@ -9,11 +9,9 @@ import { IconRow } from '@/components/IconRow';
 import { FullScreenModal } from '@/components/overlays/FullScreenModal';
 import { Text } from '@/components/Text';
 import { radii, spacing } from '@/constants/theme';
+import { formatCoordinates } from '@/lib/coordinates';
 import { useServices } from '@/services/ServicesContext';
 import type { Coordinates } from '@/services/types';
-
-/** About one metre. */
-const COORDINATE_DECIMALS = 5;
 
 interface Props {
   pin: Coordinates;
@@ -26,10 +24,7 @@ export function PinPreview({ pin, onChange }: Props): ReactElement {
   const { PinMap } = useServices();
   const [movedPin, setMovedPin] = useState<Coordinates | null>(null);
 
-  if (!PinMap) {
-    const text = [pin.lat, pin.lng].map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(', ');
-    return <IconRow icon={MapPin} text={text} />;
-  }
+  if (!PinMap) return <IconRow icon={MapPin} text={formatCoordinates(pin)} />;
   return (
     <View style={styles.frame}>
       <PinMap pin={pin} accessibilityLabel={t('editor.place.map')} style={styles.preview} />

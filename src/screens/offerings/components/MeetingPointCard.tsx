@@ -8,6 +8,7 @@ import { IconRow } from '@/components/IconRow';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
+import { formatCoordinates } from '@/lib/coordinates';
 import { useServices } from '@/services/ServicesContext';
 
 export function MeetingPointCard({ meetingPoint }: Pick<Schemas['Offering'], 'meetingPoint'>): ReactElement {
@@ -23,9 +24,7 @@ export function MeetingPointCard({ meetingPoint }: Pick<Schemas['Offering'], 'me
           <PinMap pin={meetingPoint} accessibilityLabel={t('offerings.detail.map')} style={styles.map} />
         </View>
       )}
-      {meetingPoint && !PinMap && (
-        <IconRow icon={LocateFixed} text={`${meetingPoint.lat.toFixed(5)}, ${meetingPoint.lng.toFixed(5)}`} />
-      )}
+      {meetingPoint && !PinMap && <IconRow icon={LocateFixed} text={formatCoordinates(meetingPoint)} />}
     </Card>
   );
 }
