@@ -49,7 +49,6 @@ export function PhotoViewer({ uris, initialIndex, onDismiss }: Props): ReactElem
           data={uris}
           horizontal
           pagingEnabled
-          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           initialScrollIndex={initialIndex}
           initialNumToRender={1}

@@ -63,8 +63,8 @@ export function findUnmetRequirements(values: OfferingValues, hasFutureSession: 
   return messages;
 }
 
-export function listCompleteSteps(messages: RequirementMessages): Step[] {
-  return STEPS.filter((step) => STEP_FIELDS[step].every((field) => messages[field] === undefined));
+export function listCompleteSteps(errors: Partial<Record<RequiredField, unknown>>): Step[] {
+  return STEPS.filter((step) => STEP_FIELDS[step].every((field) => errors[field] === undefined));
 }
 
 /** The form field and the words for one of the server's field errors. */

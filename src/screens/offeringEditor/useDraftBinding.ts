@@ -11,6 +11,11 @@ import { createDraftFromOffering } from './offeringValues';
 import { runExclusively } from './upload/uploadDraft';
 import { uploadInBackground, useUploadContext } from './upload/useDraftQueue';
 
+/** A status change does not increment the version. */
+function isNewerThanDraft({ version, status }: Schemas['Offering'], draft: Draft): boolean {
+  return version > draft.version || (version === draft.version && status !== draft.status);
+}
+
 /** Keeps the stored draft equal to the form while the editor is mounted. */
 export function useDraftBinding(
   initialDraft: Draft,
@@ -27,7 +32,7 @@ export function useDraftBinding(
   // An editor that was opened from an outdated cache takes the newer version as long as nothing has been typed.
   useEffect(() => {
     const draft = findDraft(id);
-    if (!offering || !draft || draft.hasUnsentChanges || offering.version <= draft.version) return;
+    if (!offering || !draft || draft.hasUnsentChanges || !isNewerThanDraft(offering, draft)) return;
     const newerDraft = createDraftFromOffering(offering);
     storeDraft({ ...newerDraft, knownPhotos: [...draft.knownPhotos, ...newerDraft.knownPhotos] });
     resetForm({ values: newerDraft.values });

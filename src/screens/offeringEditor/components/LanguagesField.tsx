@@ -10,6 +10,7 @@ import { Field } from '@/components/form/Field';
 import { OptionPicker } from '@/components/form/OptionPicker';
 import languages from '@/constants/languages.gen.json';
 import { getLanguageName } from '@/lib/languages';
+import { toggleItem } from '@/lib/toggleItem';
 
 const OPTIONS = languages.map(({ tag, name, nativeName }) => ({
   value: tag,
@@ -21,8 +22,7 @@ export function LanguagesField(): ReactElement {
   const { t } = useTranslation();
   const [{ value: tags }, , { setValue }] = useField<string[]>('languages');
   const [isOpen, setIsOpen] = useState(false);
-  const toggleTag = (tag: string): void =>
-    void setValue(tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag]);
+  const toggleTag = (tag: string): void => void setValue(toggleItem(tags, tag));
 
   return (
     <Field name="languages" label={t('editor.fields.languages')}>
