@@ -38,10 +38,12 @@ CREATE TABLE bookings (
     settlement_id uuid,
     created_at timestamptz NOT NULL
 ) WITH (fillfactor = 90);
-CREATE INDEX ON bookings (partner_id, status, starts_at, id);
+CREATE INDEX ON bookings (partner_id, status, starts_at, id) INCLUDE (ends_at);
+CREATE INDEX ON bookings (partner_id, starts_at, id);
 CREATE INDEX ON bookings (offering_id, status, starts_at, id);
 CREATE INDEX ON bookings (session_id);
 CREATE INDEX ON bookings (response_deadline_at) WHERE status = 'pending';
+CREATE INDEX ON bookings (partner_id, response_deadline_at, id) WHERE status = 'pending';
 CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
 -- Every search reads the whole pending list, so its limit (in kB) is far below the default of 4096.
 -- The predicate keeps the planner from choosing this index for queries that filter on status only.

@@ -14,7 +14,7 @@ CREATE TABLE chat_threads (
 );
 CREATE INDEX ON chat_threads (partner_id, last_message_at, id);
 CREATE INDEX ON chat_threads (partner_id, last_message_at, id) WHERE last_message_id IS NOT NULL;
-CREATE INDEX ON chat_threads (partner_id, last_message_at, id) WHERE unread_for_partner > 0;
+CREATE INDEX ON chat_threads (partner_id, last_message_at, id) INCLUDE (unread_for_partner) WHERE unread_for_partner > 0;
 CREATE INDEX ON chat_threads (expires_at) WHERE closed_at IS NULL;
 
 CREATE TABLE messages (

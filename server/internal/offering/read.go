@@ -56,9 +56,9 @@ func (s *Service) ListPublishedOfferings(ctx context.Context, request database.P
 func (s *Service) selectPartnerRows(ctx context.Context, partnerID uuid.UUID) *gorm.DB {
 	now := s.Store.GetNow()
 	return s.Store.NewQuery(ctx).Table("offerings").Where("partner_id = ?", partnerID).Select(`offerings.*,
-		(SELECT min(starts_at) FROM sessions
-			WHERE offering_id = offerings.id AND sessions.status = 'open' AND starts_at > ?) AS next_session_starts_at,
-		(SELECT min(starts_at) FROM sessions WHERE offering_id = offerings.id AND ?) IS NOT NULL AS has_bookable_session`,
+		(SELECT starts_at FROM sessions WHERE offering_id = offerings.id AND sessions.status = 'open' AND starts_at > ?
+			ORDER BY starts_at LIMIT 1) AS next_session_starts_at,
+		(SELECT id FROM sessions WHERE offering_id = offerings.id AND ? ORDER BY starts_at LIMIT 1) IS NOT NULL AS has_bookable_session`,
 		now, model.NewBookableCondition(now))
 }
 
