@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"daymark/server/internal/database"
 	"daymark/server/internal/openapi"
 )
 
@@ -34,8 +35,8 @@ func SummarizeFutureConfirmedBookings(db *gorm.DB, partnerID uuid.UUID, now time
 
 // summarizeBookings binds now to the one parameter of condition.
 func summarizeBookings(db *gorm.DB, partnerID uuid.UUID, now time.Time, condition, order string, limit int) (Summary, error) {
-	var rows []bookingRow
-	if err := selectBookingRows(db, partnerID).Where(condition, now).Order(order).Limit(limit).Find(&rows).Error; err != nil {
+	rows, err := database.FindRows[bookingRow](selectBookingRows(db, partnerID).Where(condition, now).Order(order).Limit(limit))
+	if err != nil {
 		return Summary{}, err
 	}
 	bookingCount := int64(len(rows))

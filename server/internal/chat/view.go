@@ -13,8 +13,8 @@ import (
 // threadRow is a thread with its last message and the booking's context.
 type threadRow struct {
 	model.ChatThread
-	LastMessageSenderRole openapi.SenderRole
-	LastMessageText       string
+	LastMessageSenderRole *openapi.SenderRole
+	LastMessageText       *string
 	LastMessageReadAt     *time.Time
 	TravelerFirstName     string
 	Participants          int
@@ -57,8 +57,8 @@ func newThreadView(row *threadRow, now time.Time) openapi.ChatThread {
 		view.LastMessage = &openapi.Message{
 			ID:         *row.LastMessageID,
 			ThreadID:   row.ID,
-			SenderRole: row.LastMessageSenderRole,
-			Text:       row.LastMessageText,
+			SenderRole: *row.LastMessageSenderRole,
+			Text:       *row.LastMessageText,
 			SentAt:     row.LastMessageAt,
 			ReadAt:     row.LastMessageReadAt,
 		}

@@ -44,8 +44,8 @@ func (k Keyset[Row, Key]) FindPage(query *gorm.DB, request PageRequest) ([]Row, 
 	if err != nil {
 		return nil, nil, err
 	}
-	rows := make([]Row, 0, pageSize+1)
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := FindRows[Row](query)
+	if err != nil {
 		return nil, nil, err
 	}
 	return k.SplitPage(rows, pageSize)

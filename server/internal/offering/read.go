@@ -88,7 +88,5 @@ func findViews[View any](
 }
 
 func findPhotos(db *gorm.DB, offeringIDs ...uuid.UUID) ([]model.OfferingPhoto, error) {
-	var photos []model.OfferingPhoto
-	err := db.Where("offering_id = ANY(?)", database.UUIDArray(offeringIDs)).Order("position").Find(&photos).Error
-	return photos, err
+	return database.FindRows[model.OfferingPhoto](db.Where("offering_id = ANY(?)", database.UUIDArray(offeringIDs)).Order("position"))
 }

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/chat"
+	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
 )
@@ -38,13 +39,11 @@ const bookingTotalsJoin = `CROSS JOIN LATERAL (
 // FindViews returns the sessions that sessionQuery selects, by start time, in one round trip.
 // sessionQuery is a subquery so that its limit applies before any booking is counted.
 func FindViews(db, sessionQuery *gorm.DB, now time.Time) ([]openapi.Session, error) {
-	var rows []sessionRow
-	err := db.Table("(?) AS sessions", sessionQuery).
+	rows, err := database.FindRows[sessionRow](db.Table("(?) AS sessions", sessionQuery).
 		Select("sessions.*, offerings.title AS offering_title, offerings.thumbnail_url, offerings.timezone, totals.*").
 		Joins("JOIN offerings ON offerings.id = sessions.offering_id").
 		Joins(bookingTotalsJoin).
-		Order("sessions.starts_at, sessions.id").
-		Find(&rows).Error
+		Order("sessions.starts_at, sessions.id"))
 	return lo.Map(rows, func(row sessionRow, _ int) openapi.Session { return newSessionView(&row, now) }), err
 }
 
