@@ -16,7 +16,7 @@ import { useNow } from '@/lib/useNow';
 import type { ScreenProps } from '@/navigation/types';
 import { useSession } from '@/screens/sessions/queries';
 
-import { ListHeading } from './components/ListSegment';
+import { ListHeading } from './components/ListHeading';
 import { ReviewRow } from './components/ReviewRow';
 import { listReviewableBookings, sortByName } from './guestList';
 import { useBulkBookingAction, useSessionBookings } from './queries';

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import type { Schemas } from '@/lib/api/types';
 import { useServices } from '@/services/ServicesContext';
+import { hideSnackbar } from '@/stores/snackbarStore';
 
 import { createCodeTracker } from './codeTracker';
 import { HAPTICS_BY_TONE } from './describeCheckIn';
@@ -48,6 +49,8 @@ export function useScanner(isPaused: boolean): ScannerState {
   };
 
   const submitCode = (code: string, source: Scan['source']): void => {
+    // A snackbar would cover the card's buttons, and its Undo belongs to another guest.
+    hideSnackbar();
     latestScanId.current += 1;
     const pendingScan = { id: latestScanId.current, code, source };
     setScan(pendingScan);

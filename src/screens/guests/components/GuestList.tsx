@@ -16,7 +16,7 @@ import { buildGuestList, filterByAction, type GuestListItem } from '../guestList
 import { useBulkBookingAction } from '../queries';
 import { ArrivalDialog } from './ArrivalDialog';
 import { GuestRow } from './GuestRow';
-import { ListHeading } from './ListSegment';
+import { ListHeading } from './ListHeading';
 
 interface Props {
   session: Schemas['Session'];

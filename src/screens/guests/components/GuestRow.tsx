@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CardSegment } from '@/components/CardSegment';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
@@ -18,7 +19,6 @@ import { useAcceptBooking } from '@/screens/bookings/queries';
 import { getGuestSection } from '../guestList';
 import { useManualCheckIn } from '../queries';
 import { GuestIdentity } from './GuestIdentity';
-import { ListSegment } from './ListSegment';
 
 interface BookingProps {
   booking: Schemas['Booking'];
@@ -35,7 +35,7 @@ export const GuestRow = memo(function GuestRow({
 }: ActionProps & { isLast: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
-    <ListSegment isLast={isLast}>
+    <CardSegment isFirst={false} isLast={isLast}>
       <View style={styles.row}>
         <Touchable
           onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
@@ -47,7 +47,7 @@ export const GuestRow = memo(function GuestRow({
           <GuestAction key={booking.id} booking={booking} onEditArrival={onEditArrival} />
         </View>
       </View>
-    </ListSegment>
+    </CardSegment>
   );
 });
 

@@ -3,13 +3,13 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 
 import { GuestIdentity } from './GuestIdentity';
-import { ListSegment } from './ListSegment';
 
 interface Props {
   booking: Schemas['Booking'];
@@ -20,14 +20,14 @@ interface Props {
 
 export const ReviewRow = memo(function ReviewRow({ booking, isSelected, isLast, onToggle }: Props): ReactElement {
   return (
-    <ListSegment isLast={isLast}>
+    <CardSegment isFirst={false} isLast={isLast}>
       <Touchable role="checkbox" aria-checked={isSelected} onPress={() => onToggle(booking.id)}>
         <View style={styles.row}>
           <GuestIdentity booking={booking} />
           <Icon icon={isSelected ? SquareCheckBig : Square} size={24} color={isSelected ? 'link' : 'textSecondary'} />
         </View>
       </Touchable>
-    </ListSegment>
+    </CardSegment>
   );
 });
 

@@ -79,10 +79,10 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
 
 function AvailabilityPill({ session }: { session: Schemas['Session'] }): ReactElement {
   const { t } = useTranslation();
-  if (session.status === 'completed') return <Pill tone="neutral" label={t('guests.state.completed')} />;
-  if (session.salesStopped) return <Pill tone="warning" label={t('guests.state.salesStopped')} />;
+  if (session.status === 'completed') return <Pill tone="neutral" label={t('sessions.state.ended')} />;
+  if (session.salesStopped) return <Pill tone="warning" label={t('sessions.state.salesStopped')} />;
   const count = session.capacity - session.bookedCount;
-  return <Pill tone="neutral" label={count === 0 ? t('guests.state.full') : t('guests.seatsLeft', { count })} />;
+  return <Pill tone="neutral" label={count === 0 ? t('sessions.state.full') : t('guests.seatsLeft', { count })} />;
 }
 
 const styles = StyleSheet.create({

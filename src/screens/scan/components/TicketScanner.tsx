@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
+import { useIsAppActive } from '@/lib/useIsAppActive';
 import { useNow } from '@/lib/useNow';
 import { usePermission } from '@/lib/usePermission';
 import { ArrivalDialog } from '@/screens/guests/components/ArrivalDialog';
@@ -11,7 +13,6 @@ import { useServices } from '@/services/ServicesContext';
 import { useIsOnline } from '@/stores/connectivityStore';
 
 import { describeScan, getUnmatchedCode } from '../scanState';
-import { useIsScreenActive } from '../useIsScreenActive';
 import { useScanner } from '../useScanner';
 import { ManualCodeDialog } from './ManualCodeDialog';
 import { ResultCard } from './ResultCard';
@@ -34,7 +35,8 @@ export function TicketScanner({ sessionId, subtitle, bottomInset = 0, onBack }: 
   const { camera } = useServices();
   const { status: permissionStatus, request: requestPermission } = usePermission(camera);
   const isOnline = useIsOnline();
-  const isActive = useIsScreenActive();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [dialog, setDialog] = useState<'code' | 'arrival' | null>(null);
   const { scan, supersededScan, ...scanner } = useScanner(!isOnline || dialog !== null);
@@ -47,8 +49,8 @@ export function TicketScanner({ sessionId, subtitle, bottomInset = 0, onBack }: 
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.night }]}>
-      {isActive && <StatusBar style="light" />}
-      {isActive && hasCamera && (
+      {isFocused && <StatusBar style="light" />}
+      {isFocused && isAppActive && hasCamera && (
         <View style={StyleSheet.absoluteFill}>
           <camera.Scanner isTorchOn={isTorchOn} onCodeScanned={scanner.handleDetection} />
         </View>

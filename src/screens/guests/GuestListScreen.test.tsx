@@ -1,0 +1,118 @@
+import { createCheckInState, TICKET_CODES } from '@test/checkInFixtures';
+import { createBookingFixture } from '@test/fixtures';
+import { pressButton, renderApp, typeText } from '@test/renderApp';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+async function openGuestList(records = createCheckInState()) {
+  const context = await renderApp({ state: records.state });
+  await pressButton(/\d – /);
+  await screen.findByRole('button', { name: 'More actions' });
+  return { ...context, ...records };
+}
+
+test('a manual check-in shows before any refetch returns', async () => {
+  const { server } = await openGuestList();
+  await screen.findByText('Amara');
+  server.failNextRequest('GET /bookings', 'hang');
+
+  await pressButton('Check in Amara');
+
+  expect(await screen.findByText('3 of 5 guests arrived')).toBeVisible();
+});
+
+test('the snackbar undoes a check-in', async () => {
+  const { amara } = await openGuestList();
+  await pressButton('Check in Amara');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Amara’s check-in was undone')).toBeOnTheScreen();
+  expect(amara.checkedInAt).toBeNull();
+});
+
+test('a manual check-in whose response was lost succeeds on retry', async () => {
+  const { server, amara } = await openGuestList();
+  server.failNextRequest(`POST /bookings/${amara.id}/check-in`, 'loseResponse');
+  await pressButton('Check in Amara');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Amara is checked in')).toBeOnTheScreen();
+});
+
+test('offline, the list can be shared but not changed', async () => {
+  const { setOnline, services } = await openGuestList();
+  await screen.findByText('Élodie');
+  setOnline(false);
+
+  await pressButton('Share list');
+
+  expect(screen.getByRole('button', { name: 'Check in Élodie' })).toBeDisabled();
+  await waitFor(() => expect(services.sharing.sharePdf.mock.calls[0]?.[0].html).toContain('Élodie'));
+});
+
+test('Accept all confirms every request of the session', async () => {
+  const records = createCheckInState();
+  const requests = ['Hannah', 'Kenji'].map((name) =>
+    createBookingFixture({ travelerFirstName: name }, records.session),
+  );
+  records.state.bookings.push(...requests);
+  await openGuestList(records);
+
+  await pressButton('Accept all');
+
+  expect(await screen.findByText('2 requests accepted')).toBeOnTheScreen();
+  expect(requests.map(({ status }) => status)).toEqual(['confirmed', 'confirmed']);
+});
+
+test('a green card warns about a ticket of another session', async () => {
+  const records = createCheckInState();
+  records.elodie.sessionId = 'another-session';
+  const { device } = await openGuestList(records);
+  await pressButton('Scan tickets');
+  await screen.findByTestId('scanner');
+
+  act(() => device.scanCode(TICKET_CODES.elodie));
+
+  expect(await screen.findByText(/for a different session/)).toBeVisible();
+  expect(screen.getByText('Checked in')).toBeVisible();
+});
+
+test('cancelling states its consequence and sends the message', async () => {
+  const { server, session } = await openGuestList();
+  await pressButton('More actions');
+  await pressButton('Cancel session');
+  await screen.findByText(/^2 bookings, 5 guests will be notified/);
+
+  await typeText('Message to guests (optional)', 'A storm is coming');
+  await pressButton('Cancel session');
+
+  expect(await screen.findByText(/^This session was cancelled/)).toBeVisible();
+  expect(server.listRequests(`POST /sessions/${session.id}/cancel`)[0]?.body).toEqual({ message: 'A storm is coming' });
+});
+
+test('a session without bookings can be deleted', async () => {
+  const records = createCheckInState({ bookedCount: 0, allowedActions: ['delete'] });
+  records.state.bookings = [];
+  const { server } = await openGuestList(records);
+  await pressButton('More actions');
+  await pressButton('Delete session');
+
+  await pressButton('Delete session');
+
+  expect(await screen.findByText('No sessions today')).toBeVisible();
+  expect(server.state.sessions).toEqual([]);
+});
+
+test('the attendance review completes only the selected bookings', async () => {
+  const records = createCheckInState({ status: 'completed', allowedActions: [] });
+  records.state.bookings.forEach((booking) => (booking.allowedActions = ['complete']));
+  const { amara, elodie } = await openGuestList(records);
+  await pressButton('Review attendance');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Élodie/ }));
+  await pressButton('Mark 1 booking completed');
+
+  expect(await screen.findByText('1 booking marked completed')).toBeOnTheScreen();
+  expect([amara.status, elodie.status]).toEqual(['confirmed', 'completed']);
+});
