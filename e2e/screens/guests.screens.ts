@@ -84,6 +84,8 @@ defineScenes('guests', [
       const downloadEvent = page.waitForEvent('download');
       await createSteps('Rafael', ['Share list'])(context);
       await page.setContent(await readFile(await (await downloadEvent).path(), 'utf8'));
+      // The text width of an A4 page, scaled down to the narrowest viewport.
+      await page.addStyleTag({ content: 'body { width: 178mm; margin: 8px auto; zoom: 0.46; }' });
     },
   },
 ]);

@@ -20,6 +20,7 @@ const STYLES = `
   th, td { padding: 7pt 8pt 7pt 0; border-bottom: 0.5pt solid ${lightColors.inputBorder}; text-align: left; vertical-align: top; }
   th, .overline { font-size: 8pt; font-weight: 700; letter-spacing: 0.5pt; text-transform: uppercase; color: ${lightColors.textSecondary}; }
   .narrow { width: 1%; padding-right: 16pt; white-space: nowrap; }
+  .guest { min-width: 110pt; }
   .number { text-align: right; }
   .checkbox { width: 13pt; height: 13pt; border: 1pt solid; border-radius: 3pt; line-height: 13pt; text-align: center; }
   .detail, footer { font-size: 9pt; color: ${lightColors.textSecondary}; }
@@ -87,7 +88,7 @@ export function renderGuestListHtml(session: Schemas['Session'], bookings: Booki
   <table>
     <thead><tr>
       <th></th>
-      <th>${t('guests.document.guest')}</th>
+      <th class="guest">${t('guests.document.guest')}</th>
       <th class="narrow number">${t('guests.document.guestCount')}</th>
       <th class="narrow">${t('guests.document.reference')}</th>
       <th class="narrow">${t('guests.document.status')}</th>

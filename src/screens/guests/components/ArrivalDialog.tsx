@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { FormError } from '@/components/form/FormError';
 import { createCountSchema, Stepper } from '@/components/form/Stepper';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Text } from '@/components/Text';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
@@ -54,13 +55,11 @@ export function ArrivalDialog({ booking, onChange, onDismiss }: Props): ReactEle
         onConfirm={isGroup ? form.submitForm : submitUndo}
         onDismiss={onDismiss}
       >
+        {isGroup && <Stepper name="arrivedCount" label={t('guests.checkIn.arrivedCount')} limits={countLimits} />}
         {isGroup && (
-          <Stepper
-            name="arrivedCount"
-            label={t('guests.checkIn.arrivedCount')}
-            hint={t('guests.checkIn.arrivedHint')}
-            limits={countLimits}
-          />
+          <Text variant="caption" color="textSecondary">
+            {t('guests.checkIn.arrivedHint')}
+          </Text>
         )}
         <FormError />
         {isGroup && booking.allowedActions.includes('undo_check_in') && (

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
+import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
 
 import { describeGroup } from '../guestList';
 
-/** The screen width, at font scale 1, below which the names need the avatar's room. */
-const MIN_AVATAR_WIDTH = 350;
-
 export function GuestIdentity({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.row}>
-      {width / fontScale >= MIN_AVATAR_WIDTH && <Avatar name={booking.travelerFirstName} />}
+      {!isNarrow && <Avatar name={booking.travelerFirstName} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={2}>
           {booking.travelerFirstName}
@@ -36,6 +34,6 @@ export function GuestIdentity({ booking }: { booking: Schemas['Booking'] }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -28,48 +28,61 @@ interface ActionProps extends BookingProps {
   onEditArrival(bookingId: string): void;
 }
 
-export const GuestRow = memo(function GuestRow({
-  booking,
-  isLast,
-  onEditArrival,
-}: ActionProps & { isLast: boolean }): ReactElement {
+interface RowProps extends ActionProps {
+  isLast: boolean;
+}
+
+export const GuestRow = memo(function GuestRow({ booking, isLast, onEditArrival }: RowProps): ReactElement {
   const navigation = useNavigation();
+  const button = renderButton({ booking, onEditArrival });
   return (
     <CardSegment isFirst={false} isLast={isLast}>
       <View style={styles.row}>
-        <Touchable
-          onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-          style={styles.identity}
-        >
-          <GuestIdentity booking={booking} />
+        <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })} style={styles.link}>
+          <View style={styles.row}>
+            <GuestIdentity booking={booking} />
+            {!button && (
+              <View style={styles.trailing}>
+                <StatePill booking={booking} />
+              </View>
+            )}
+          </View>
         </Touchable>
-        <View style={styles.action}>
-          <GuestAction key={booking.id} booking={booking} onEditArrival={onEditArrival} />
-        </View>
+        {button && (
+          <View key={booking.id} style={styles.trailing}>
+            {button}
+          </View>
+        )}
       </View>
     </CardSegment>
   );
 });
 
-function GuestAction({ booking, onEditArrival }: ActionProps): ReactElement {
-  const { t } = useTranslation();
-  const { allowedActions, checkedInAt, travelerFirstName: name } = booking;
-
+function renderButton({ booking, onEditArrival }: ActionProps): ReactElement | null {
+  const { allowedActions, participants } = booking;
   if (allowedActions.includes('check_in')) return <CheckInButton booking={booking} />;
   if (allowedActions.includes('accept')) return <AcceptButton booking={booking} />;
-  if (!checkedInAt || getGuestSection(booking) !== 'arrived') return <BookingStatePill booking={booking} />;
+  const isEditable =
+    allowedActions.includes('undo_check_in') || (participants > 1 && allowedActions.includes('set_arrived_count'));
+  return isEditable ? <ArrivalButton booking={booking} onEditArrival={onEditArrival} /> : null;
+}
 
-  const time = formatTime(checkedInAt, booking.timezone);
-  const pill = <Pill tone="success" icon={Check} label={time} />;
-  if (booking.participants === 1 && !allowedActions.includes('undo_check_in')) return pill;
+function StatePill({ booking }: BookingProps): ReactElement {
+  if (!booking.checkedInAt || getGuestSection(booking) !== 'arrived') return <BookingStatePill booking={booking} />;
+  return <Pill tone="success" icon={Check} label={formatTime(booking.checkedInAt, booking.timezone)} />;
+}
+
+function ArrivalButton({ booking, onEditArrival }: ActionProps): ReactElement {
+  const { t } = useTranslation();
+  const time = booking.checkedInAt && formatTime(booking.checkedInAt, booking.timezone);
   return (
     <Touchable
-      aria-label={t('guests.checkIn.edit', { name, time })}
+      aria-label={t('guests.checkIn.edit', { name: booking.travelerFirstName, time })}
       onPress={() => onEditArrival(booking.id)}
       style={styles.arrivalButton}
     >
       <View style={styles.arrivalContent}>
-        {pill}
+        <StatePill booking={booking} />
         <Icon icon={EllipsisVertical} size={18} />
       </View>
     </Touchable>
@@ -110,8 +123,8 @@ function AcceptButton({ booking }: BookingProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  identity: { flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
-  action: { maxWidth: '50%', marginRight: spacing.lg },
+  link: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  trailing: { maxWidth: '50%', marginLeft: spacing.sm, marginRight: spacing.lg },
   arrivalButton: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginRight: -6, borderRadius: radii.md },
   arrivalContent: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatNumber } from '@/lib/locale';
+import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
 import { useNow } from '@/lib/useNow';
 
 import { countAttendance, filterByAction } from '../guestList';
@@ -22,6 +23,7 @@ import type { SessionActionProps } from './SessionDialog';
 export function SessionSummary({ session, bookings, onOpenDialog }: SessionActionProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isNarrow = useIsNarrowScreen();
   const exportList = useGuestListExport(session, bookings ?? []);
 
   if (session.status === 'cancelled') return <Notice tone="danger" message={t('guests.cancelledNotice')} />;
@@ -53,7 +55,7 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
           {session.allowedActions.includes('message') && (
             <Button
               variant="secondary"
-              icon={Megaphone}
+              icon={isNarrow ? undefined : Megaphone}
               label={t('guests.messageAll')}
               isCompact
               requiresConnection
@@ -63,7 +65,7 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
           )}
           <Button
             variant="secondary"
-            icon={Share}
+            icon={isNarrow ? undefined : Share}
             label={t('guests.shareList')}
             isCompact
             isDisabled={!bookings}

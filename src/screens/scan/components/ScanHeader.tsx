@@ -4,7 +4,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
@@ -13,9 +13,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
-
-/** The screen width, at font scale 1, from which the title leaves room for the manual entry's label. */
-const MIN_LABEL_WIDTH = 350;
+import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
 
 interface Props {
   subtitle?: string;
@@ -30,7 +28,7 @@ export function ScanHeader({ subtitle, isTorchOn, onBack, onEnterCode, onToggleT
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const fill = { backgroundColor: colors.nightMuted };
 
   return (
@@ -55,7 +53,7 @@ export function ScanHeader({ subtitle, isTorchOn, onBack, onEnterCode, onToggleT
       <Touchable aria-label={t('scan.manual.action')} onPress={() => onEnterCode()} style={[styles.codeButton, fill]}>
         <View style={styles.codeContent}>
           <Icon icon={Keyboard} color="onNight" />
-          {!onBack && width / fontScale >= MIN_LABEL_WIDTH && (
+          {!onBack && !isNarrow && (
             <Text variant="label" color="onNight">
               {t('scan.manual.action')}
             </Text>

@@ -62,35 +62,33 @@ export function TicketScanner({ sessionId, subtitle, bottomInset = 0, onBack }: 
         onEnterCode={() => setDialog('code')}
         onToggleTorch={hasCamera ? () => setIsTorchOn(!isTorchOn) : undefined}
       />
-      <View style={styles.screen}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        // The bottom padding clears the raised Scan button.
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
+      >
         {hasCamera && isOnline && <Viewfinder tone={scan && describeScan(scan, now).tone} />}
-        <ScrollView
-          alwaysBounceVertical={false}
-          // The bottom padding clears the raised Scan button.
-          contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
-        >
-          {scan ? (
-            <>
-              <ScanNotices supersededScan={supersededScan} />
-              <ResultCard
-                key={scan.id}
-                scan={scan}
-                expectedSessionId={sessionId}
-                onRetry={() => scanner.submitCode(scan.code, scan.source)}
-                onEditArrival={() => setDialog('arrival')}
-                onUndone={scanner.updateBooking}
-                onDismiss={scanner.clearResults}
-              />
-            </>
-          ) : (
-            <ScanPrompt
-              permissionStatus={permissionStatus}
-              onRequestPermission={requestPermission}
-              onEnterCode={() => setDialog('code')}
+        {scan ? (
+          <>
+            <ScanNotices supersededScan={supersededScan} />
+            <ResultCard
+              key={scan.id}
+              scan={scan}
+              expectedSessionId={sessionId}
+              onRetry={() => scanner.submitCode(scan.code, scan.source)}
+              onEditArrival={() => setDialog('arrival')}
+              onUndone={scanner.updateBooking}
+              onDismiss={scanner.clearResults}
             />
-          )}
-        </ScrollView>
-      </View>
+          </>
+        ) : (
+          <ScanPrompt
+            permissionStatus={permissionStatus}
+            onRequestPermission={requestPermission}
+            onEnterCode={() => setDialog('code')}
+          />
+        )}
+      </ScrollView>
       {dialog === 'code' && (
         <ManualCodeDialog
           initialCode={getUnmatchedCode(scan)}

@@ -7,19 +7,27 @@ import { darkColors, type Tone } from '@/constants/theme';
 const CORNERS =
   'M2 24V12A10 10 0 0 1 12 2h12M76 2h12a10 10 0 0 1 10 10v12M98 76v12a10 10 0 0 1-10 10H76M24 98H12A10 10 0 0 1 2 88V76';
 
-/** Only a guide: the camera reads a code anywhere in its frame. */
+/** Shrinks to the room that the result card leaves. Only a guide: the camera reads a code anywhere in its frame. */
 export function Viewfinder({ tone }: { tone: Tone | null }): ReactElement {
   const { height } = useWindowDimensions();
-  const size = Math.min(240, height * 0.27);
   return (
-    <View aria-hidden style={[styles.frame, { top: height * 0.06 }]}>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Path d={CORNERS} fill="none" stroke={darkColors[tone ?? 'onNight']} strokeWidth={2.4} strokeLinecap="round" />
-      </Svg>
+    <View style={styles.area}>
+      <View aria-hidden style={[styles.frame, { marginTop: height * 0.04 }]}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={darkColors[tone ?? 'onNight']}
+            strokeWidth={2.4}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', alignSelf: 'center' },
+  area: { flex: 1 },
+  frame: { flex: 1, maxHeight: 240 },
 });
