@@ -60,6 +60,7 @@ const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Scan tickets' }).click();
       await scanCode(page, (await createTicket(context, { title: LONG_TITLE })).qrToken);
       await expect(page.getByText(/for a different session/)).toBeVisible();
+      await expect(page.getByTestId('preview-notification')).toBeHidden({ timeout: 15_000 });
     },
   },
   {

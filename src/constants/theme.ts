@@ -9,7 +9,7 @@ const fixedColors = {
   brand: '#FF8A00',
   onFill: '#FFFFFF',
   successFill: '#027A3A',
-  warningFill: '#B45309',
+  warningFill: '#FFB81F',
   dangerFill: '#B3261E',
   night: '#0C0C1B',
   nightRaised: '#26264A',

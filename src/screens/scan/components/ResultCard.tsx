@@ -11,8 +11,8 @@ import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
 import { useNow } from '@/lib/useNow';
@@ -21,10 +21,10 @@ import { describeScan, type Scan } from '../scanState';
 import { TicketDetails, type TicketDetailsProps } from './TicketDetails';
 
 const APPEARANCES = {
-  success: { icon: CircleCheck, fill: 'successFill' },
-  warning: { icon: TriangleAlert, fill: 'warningFill' },
-  danger: { icon: CircleX, fill: 'dangerFill' },
-  neutral: { icon: CircleQuestionMark, fill: 'nightMuted' },
+  success: { icon: CircleCheck, fill: 'successFill', text: 'onFill' },
+  warning: { icon: TriangleAlert, fill: 'warningFill', text: 'night' },
+  danger: { icon: CircleX, fill: 'dangerFill', text: 'onFill' },
+  neutral: { icon: CircleQuestionMark, fill: 'nightMuted', text: 'onFill' },
 } as const;
 
 const ANIMATION_DURATION_MS = 180;
@@ -39,7 +39,7 @@ export function ResultCard({ scan, onRetry, onDismiss, ...detailsProps }: Props)
   const { t } = useTranslation();
   const colors = useColors();
   const { tone, title, detail } = describeScan(scan, useNow());
-  const { icon, fill } = APPEARANCES[tone];
+  const { icon, fill, text } = APPEARANCES[tone];
   const { response, error } = scan;
   const isPending = !response && !error;
 
@@ -53,27 +53,23 @@ export function ResultCard({ scan, onRetry, onDismiss, ...detailsProps }: Props)
           <ActivityIndicator aria-hidden size="large" color={colors.onFill} />
         ) : (
           <Animated.View entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
-            <Icon icon={icon} size={36} color="onFill" />
+            <Icon icon={icon} size={36} color={text} />
           </Animated.View>
         )}
         <View style={styles.texts}>
-          <Text role="heading" variant="headline" color="onFill">
+          <Text role="heading" variant="headline" color={text}>
             {title}
           </Text>
           {!!detail && (
-            <Text variant="secondary" color="onFill">
+            <Text variant="secondary" color={text}>
               {detail}
             </Text>
           )}
         </View>
         {!isPending && (
-          <IconButton
-            variant="overlay"
-            icon={X}
-            label={t('scan.dismiss')}
-            onPress={onDismiss}
-            style={[styles.dismiss, { backgroundColor: colors.transparent }]}
-          />
+          <Touchable aria-label={t('scan.dismiss')} onPress={() => onDismiss()} style={styles.dismiss}>
+            <Icon icon={X} color={text} />
+          </Touchable>
         )}
       </View>
       {response?.booking && <TicketDetails booking={response.booking} result={response.result} {...detailsProps} />}
@@ -88,6 +84,12 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.xl, overflow: 'hidden' },
   band: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   texts: { flex: 1 },
-  dismiss: { alignSelf: 'flex-start', margin: -spacing.md, marginLeft: -spacing.lg },
+  dismiss: {
+    padding: spacing.md,
+    borderRadius: radii.full,
+    alignSelf: 'flex-start',
+    margin: -spacing.md,
+    marginLeft: -spacing.lg,
+  },
   retry: { margin: spacing.lg },
 });
