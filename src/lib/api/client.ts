@@ -89,13 +89,16 @@ async function sendAuthorizedRequest<Body>(request: AxiosRequestConfig): Promise
 }
 
 async function sendRequest<Body>(request: AxiosRequestConfig): Promise<Body> {
+  // A response that was already under way when the connection dropped says nothing about a recovery.
+  const wasSentOffline = !useConnectivityStore.getState().isOnline;
   try {
     const response = await httpClient.request<Body>(request);
-    useConnectivityStore.setState({ isOnline: true });
+    if (wasSentOffline) useConnectivityStore.setState({ isOnline: true });
     return response.data;
   } catch (cause) {
     const error = convertToApiError(cause);
-    useConnectivityStore.setState({ isOnline: !hasErrorCode(error, 'network') });
+    const hasResponse = !hasErrorCode(error, 'network');
+    if (wasSentOffline || !hasResponse) useConnectivityStore.setState({ isOnline: hasResponse });
     throw error;
   }
 }
