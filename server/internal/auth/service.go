@@ -3,11 +3,9 @@ package auth
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
@@ -42,17 +40,19 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 	if err != nil {
 		return Identity{}, err
 	}
-	var identity Identity
-	err = s.Store.NewQuery(ctx).Raw(`
-		SELECT f.user_id, f.id AS token_family_id, p.id AS partner_id,
+	identities, err := database.FindRows[Identity](s.Store.NewQuery(ctx).Raw(`
+		SELECT f.user_id, f.id AS token_family_id, coalesce(p.id, ?) AS partner_id,
 			p.deletion_requested_at IS NOT NULL AS is_deletion_pending
 		FROM token_families f LEFT JOIN partners p ON p.auth_user_id = f.user_id
-		WHERE f.id = ?`, claims.TokenFamilyID).Take(&identity).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+		WHERE f.id = ?`, uuid.Nil, claims.TokenFamilyID))
+	if err != nil {
+		return Identity{}, err
+	}
+	if len(identities) == 0 {
 		return Identity{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is revoked")
 	}
-	identity.ExpiresAt = claims.ExpiresAt.Time
-	return identity, err
+	identities[0].ExpiresAt = claims.ExpiresAt.Time
+	return identities[0], nil
 }
 
 // RequireActivePartner refuses an account that has no profile or that awaits erasure.

@@ -1,6 +1,7 @@
 package booking
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"time"
@@ -11,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/apperror"
+	"daymark/server/internal/database"
 	"daymark/server/internal/event"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
@@ -88,12 +90,14 @@ func (s *Service) checkIn(ctx context.Context, attempt checkInAttempt) (openapi.
 }
 
 func loadCheckInRow(db *gorm.DB, attempt checkInAttempt) (checkInRow, error) {
-	var row checkInRow
-	err := selectBookingRows(db, attempt.partnerID).
+	rows, err := database.FindRows[checkInRow](selectBookingRows(db, attempt.partnerID).
 		Select(bookingRowColumns + ", attendance.*").
 		Joins("CROSS JOIN LATERAL (SELECT " + model.AttendanceColumns + " FROM bookings b WHERE b.session_id = bookings.session_id) attendance").
-		Where(attempt.condition).Take(&row).Error
-	return row, err
+		Where(attempt.condition))
+	if len(rows) == 0 {
+		return checkInRow{}, cmp.Or(err, gorm.ErrRecordNotFound)
+	}
+	return rows[0], err
 }
 
 // storeCheckIn reports false when booking's status or check-in has changed since it was read.

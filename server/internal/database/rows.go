@@ -56,7 +56,7 @@ func scanRows[Row any](ctx context.Context, result pgx.Rows, rowSchema *schema.S
 		}
 		targets = append(targets, getScanTarget(field.ReflectValueOf(ctx, reflect.ValueOf(&row))))
 	}
-	rows := make([]Row, 0, defaultPageSize+1)
+	rows := []Row{}
 	_, err := pgx.ForEachRow(result, targets, func() error {
 		rows = append(rows, row)
 		return nil
