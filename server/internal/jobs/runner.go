@@ -37,7 +37,6 @@ func (r *Runner) Run(ctx context.Context) error {
 	}
 	options.DialTimeout, options.DialerRetries = redisDialTimeout, 1
 	client := redis.NewClient(options)
-	client.AddHook(backoffHook{})
 
 	logger := newQueueLogger(ctx, r.Logger)
 	scheduler, err := r.newScheduler(client, logger)
