@@ -4,9 +4,7 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/apperror"
 	"daymark/server/internal/database"
@@ -61,13 +59,6 @@ func createBooking(tx *database.Tx, input openapi.ConsumerBookingInput) (model.B
 		return model.Booking{}, err
 	}
 	return booking, insertBooking(tx, &booking)
-}
-
-// lockOfferingForShare excludes a pause, an archive, an edit and a session deletion, but not other bookings.
-func lockOfferingForShare(tx *database.Tx, sessionID uuid.UUID) (model.Offering, error) {
-	query := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
-		Where("id = (SELECT offering_id FROM sessions WHERE id = ?)", sessionID)
-	return database.TakeRow[model.Offering](query, "session")
 }
 
 func checkOfferingTerms(offering *model.Offering, input openapi.ConsumerBookingInput) error {

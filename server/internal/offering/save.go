@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"daymark/server/internal/apperror"
+	"daymark/server/internal/booking"
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
@@ -25,7 +26,7 @@ func (s *Service) SaveOffering(ctx context.Context, partnerID, offeringID uuid.U
 				return err
 			}
 		}
-		stored, err := lockOffering(tx, partnerID, offeringID)
+		stored, err := booking.LockOffering(tx, partnerID, offeringID)
 		if err != nil {
 			return err
 		}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"daymark/server/internal/booking"
 	"daymark/server/internal/database"
 	"daymark/server/internal/event"
 	"daymark/server/internal/model"
@@ -35,7 +36,7 @@ func (s *Service) transactOnOffering(
 	ctx context.Context, partnerID, offeringID uuid.UUID, operation func(tx *database.Tx, offering *model.Offering) error,
 ) error {
 	return s.Store.Transact(ctx, func(tx *database.Tx) error {
-		offering, err := lockOffering(tx, partnerID, offeringID)
+		offering, err := booking.LockOffering(tx, partnerID, offeringID)
 		if err != nil {
 			return err
 		}
@@ -48,10 +49,6 @@ func (s *Service) deleteFiles(ctx context.Context, fileKeys ...string) {
 	if err := s.Photos.DeleteFiles(fileKeys); err != nil {
 		s.Logger.ErrorContext(ctx, "delete unreferenced photo files", "error", err)
 	}
-}
-
-func lockOffering(tx *database.Tx, partnerID, offeringID uuid.UUID) (model.Offering, error) {
-	return database.TakeRow[model.Offering](tx.LockRows().Where("id = ? AND partner_id = ?", offeringID, partnerID), "offering")
 }
 
 // updateOffering writes every column of an offering that the caller has locked and read.

@@ -44,8 +44,8 @@ func (s *Service) ArchiveOffering(ctx context.Context, partnerID, offeringID uui
 
 // PausePublishedOfferings hides all of the partner's offerings. The caller has locked the partner's row.
 func PausePublishedOfferings(tx *database.Tx, partnerID uuid.UUID) error {
-	var offerings []model.Offering
-	if err := tx.LockRows().Where("partner_id = ? AND status = 'published'", partnerID).Find(&offerings).Error; err != nil {
+	offerings, err := booking.LockOfferings(tx, "partner_id = ? AND status = 'published'", partnerID)
+	if err != nil {
 		return err
 	}
 	for _, offering := range offerings {
@@ -63,7 +63,7 @@ func (s *Service) changeStatus(ctx context.Context, partnerID, offeringID uuid.U
 		if err := lockActivePartner(tx, partnerID); err != nil {
 			return err
 		}
-		offering, err := lockOffering(tx, partnerID, offeringID)
+		offering, err := booking.LockOffering(tx, partnerID, offeringID)
 		if err != nil || offering.Status == change.status {
 			return err
 		}

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"daymark/server/internal/apperror"
+	"daymark/server/internal/booking"
 	"daymark/server/internal/database"
 	"daymark/server/internal/localtime"
 	"daymark/server/internal/model"
@@ -44,7 +45,7 @@ func (s *Service) CreateSessions(
 	views := []openapi.Session{}
 	err := s.Store.Transact(ctx, func(tx *database.Tx) error {
 		// The offering's lock makes a parallel request wait, and then skip the start times stored here.
-		offering, err := takeOffering(tx.LockRows(), partnerID, offeringID)
+		offering, err := booking.LockOffering(tx, partnerID, offeringID)
 		if err != nil {
 			return err
 		}

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"daymark/server/internal/apperror"
+	"daymark/server/internal/booking"
 	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
@@ -50,7 +51,7 @@ func (s *Service) DeleteSession(ctx context.Context, partnerID, sessionID uuid.U
 			return err
 		}
 		// A new booking holds the offering FOR SHARE, so none can appear between the count and the deletion.
-		if _, err := takeOffering(tx.LockRows(), partnerID, session.OfferingID); err != nil {
+		if _, err := booking.LockOffering(tx, partnerID, session.OfferingID); err != nil {
 			return err
 		}
 		var bookingCount int64
