@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql/driver"
 	"errors"
 	"fmt"
 	"io"
@@ -100,5 +101,6 @@ func IsUnavailable(err error) bool {
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isConnectError || isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.DeadlineExceeded)
+	isClosed := errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, driver.ErrBadConn)
+	return isConnectError || isNetworkError || isClosed || errors.Is(err, context.DeadlineExceeded)
 }
