@@ -10,5 +10,5 @@ import (
 )
 
 func main() {
-	os.Exit(app.RunProcess(app.Dependencies{Clock: clockwork.NewRealClock()}))
+	os.Exit(app.RunProcess(app.Dependencies{Clock: clockwork.NewRealClock(), PreloadGeoData: true}))
 }

@@ -43,6 +43,8 @@ type Dependencies struct {
 	PasswordHashCost int
 	// AllowCrossOrigin accepts socket handshakes from a browser on another origin. Phones do not need it.
 	AllowCrossOrigin bool
+	// PreloadGeoData builds the place index at start, which takes seconds of CPU, instead of at the first search.
+	PreloadGeoData bool
 }
 
 // App is one server instance.

@@ -26,7 +26,9 @@ const (
 func (a *App) Run(ctx context.Context) error {
 	settings := a.dependencies.Config
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(geo.LoadData)
+	if a.dependencies.PreloadGeoData {
+		group.Go(geo.LoadData)
+	}
 	group.Go(func() error { return a.serveHTTP(ctx, "HTTP_ADDR", settings.HTTPAddr, a.Handler) })
 	if settings.MetricsAddr != "" {
 		group.Go(func() error {
