@@ -20,11 +20,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SnackbarHost } from '@/components/overlays/SnackbarHost';
 import { CrashScreen } from '@/components/states/CrashScreen';
 import { createNavigationTheme, createPaperTheme } from '@/constants/libraryThemes';
+import { darkColors, lightColors } from '@/constants/theme';
 import { setApiUrl } from '@/lib/api/client';
 import { startConnectivityMonitor } from '@/lib/connectivityMonitor';
 import { discardCacheAfterCrash } from '@/lib/query/cachePersistence';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { LiveUpdates } from '@/lib/realtime/LiveUpdates';
+import { ColorsContext } from '@/lib/useColors';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
@@ -57,26 +59,28 @@ export function App({ services }: { services: Services }): ReactElement | null {
   if (isAuthLoading || !(areFontsLoaded || fontError)) return null;
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
-                <QueryProvider key={userId} userId={userId}>
-                  <NavigationContainer theme={navigationTheme} onReady={() => void hideSplashScreen()}>
-                    <BottomSheetModalProvider>
-                      <RootNavigator />
-                    </BottomSheetModalProvider>
-                    <LiveUpdates />
-                  </NavigationContainer>
-                </QueryProvider>
-              </ErrorBoundary>
-              <SnackbarHost />
-            </PaperProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ColorsContext value={isDark ? darkColors : lightColors}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <PaperProvider theme={paperTheme}>
+                <StatusBar style="auto" />
+                <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
+                  <QueryProvider key={userId} userId={userId}>
+                    <NavigationContainer theme={navigationTheme} onReady={() => void hideSplashScreen()}>
+                      <BottomSheetModalProvider>
+                        <RootNavigator />
+                      </BottomSheetModalProvider>
+                      <LiveUpdates />
+                    </NavigationContainer>
+                  </QueryProvider>
+                </ErrorBoundary>
+                <SnackbarHost />
+              </PaperProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ColorsContext>
     </ServicesContext>
   );
 }

@@ -1,7 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { darkColors, lightColors, type Colors } from '@/constants/theme';
+import { lightColors, type Colors } from '@/constants/theme';
+
+/** App provides the colours, so that each text and icon need not subscribe to the phone's appearance. */
+export const ColorsContext = createContext(lightColors);
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useContext(ColorsContext);
 }
