@@ -25,8 +25,9 @@ import (
 )
 
 const (
-	poolSize       = 20
-	connectTimeout = 2 * time.Second
+	poolSize = 20
+	// connectTimeout allows for a burst of logins on a busy PostgreSQL. A request ends at its own deadline.
+	connectTimeout = 10 * time.Second
 	// insertBatchSize keeps a multi-row INSERT below PostgreSQL's limit of 65,535 parameters.
 	insertBatchSize = 1000
 )
