@@ -36,7 +36,7 @@ export const PhotoTile = memo(function PhotoTile({ photo, index, onView, onOpenM
       <Touchable aria-label={t('editor.photos.view', { number })} onPress={() => onView(index)} style={styles.fill}>
         <Image source={getPhotoUri(photo, 'thumbnailUrl', photos)} accessibilityLabel="" style={styles.fill} />
       </Touchable>
-      {(isRejected || index === 0) && (
+      {(isRejected || (index === 0 && uploadState === undefined)) && (
         <View style={[styles.badge, { backgroundColor: isRejected ? colors.dangerFill : colors.brand }]}>
           <Text variant="pill" color={isRejected ? 'onFill' : 'night'} maxFontSizeMultiplier={1.25}>
             {t(isRejected ? 'editor.photos.rejected' : 'editor.photos.cover')}
@@ -53,6 +53,9 @@ export const PhotoTile = memo(function PhotoTile({ photo, index, onView, onOpenM
           aria-valuenow={Math.round(uploadState * 100)}
           style={[StyleSheet.absoluteFill, styles.progress, { backgroundColor: colors.scrim }]}
         >
+          <Text variant="pill" color="onNight" isTabular maxFontSizeMultiplier={1.25}>
+            {t('editor.photos.progress', { share: uploadState })}
+          </Text>
           <ProgressBar value={uploadState} total={1} color="brand" />
         </View>
       )}
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     pointerEvents: 'none',
   },
-  progress: { justifyContent: 'flex-end', padding: spacing.md },
+  progress: { justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.sm },
   menuButton: {
     position: 'absolute',
     top: 0,

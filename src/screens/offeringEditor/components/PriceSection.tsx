@@ -42,15 +42,11 @@ export function PriceSection(): ReactElement {
       />
       <CurrencyField name="currency" label={t('editor.fields.currency')} />
       <Divider />
-      {(['minGroup', 'maxGroup'] as const).map((name) => (
-        <Stepper
-          key={name}
-          name={name}
-          label={t(`editor.fields.${name}`)}
-          hint={t('editor.price.groupHint')}
-          limits={GROUP_LIMITS}
-        />
-      ))}
+      <Stepper name="minGroup" label={t('editor.fields.minGroup')} limits={GROUP_LIMITS} />
+      <Stepper name="maxGroup" label={t('editor.fields.maxGroup')} limits={GROUP_LIMITS} />
+      <Text variant="caption" color="textSecondary">
+        {t('editor.price.groupHint')}
+      </Text>
       <Divider />
       <Field name="cancelPolicy" label={t('editor.fields.cancelPolicy')}>
         <View role="radiogroup" aria-label={t('editor.fields.cancelPolicy')}>
