@@ -20,11 +20,14 @@ export async function signUp(page: Page, credentials: Schemas['Credentials']): P
   await page.getByRole('button', { name: 'Create account' }).click();
 }
 
-/** Starts on Profile setup, and keeps the currency and timezone that it proposes. */
+/** Starts on Profile setup, and keeps the proposed timezone. A browser proposes no currency. */
 export async function submitProfile(page: Page, businessName: string, phone: string): Promise<void> {
   await page.getByLabel('Business name').fill(businessName);
   await page.getByRole('radio', { name: 'Tour operator' }).click();
   await page.getByLabel('Phone').fill(phone);
+  await page.getByRole('button', { name: /^Currency/ }).click();
+  await page.getByRole('searchbox').fill('EUR');
+  await page.getByRole('radio', { name: /^EUR/ }).click();
   await page.getByRole('button', { name: 'Save and continue' }).click();
 }
 
