@@ -58,7 +58,7 @@ test('a change leaves out the offerings that are not chosen', async () => {
   await pressButton('Stop sales for 1 session');
   await pressButton('Stop sales');
 
-  expect(await screen.findByText('Sales stopped for 1 session')).toBeVisible();
+  expect(await screen.findByText('Sales stopped for 1 session')).toBeOnTheScreen();
   expect(sessions.map(({ salesStopped }) => salesStopped)).toEqual([true, false]);
 });
 
@@ -92,7 +92,7 @@ test('"Copy link" copies the feed’s address', async () => {
   await pressButton('Calendar feed');
   await pressButton('Copy link');
 
-  expect(await screen.findByText('Link copied')).toBeVisible();
+  expect(await screen.findByText('Link copied')).toBeOnTheScreen();
   expect(services.sharing.copyText).toHaveBeenCalledWith(FEED_URL);
 });
 

@@ -25,6 +25,8 @@ test('a draft that was edited offline is listed once, with its new title', async
   await pressButton('Edit');
   await typeText('Title', 'Low Valley Walk');
   await pressButton('Save draft');
+  await screen.findByText('Next sessions');
+  await pressButton('Back');
 
   expect(await screen.findByRole('radio', { name: 'Draft 1', checked: true })).toBeVisible();
   expect(await screen.findAllByText('Low Valley Walk')).toHaveLength(1);

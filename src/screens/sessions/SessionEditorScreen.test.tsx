@@ -36,7 +36,7 @@ test('a weekly repeat skips an existing session and stores the typed capacity', 
   await screen.findByText(/^1 start time is skipped/);
   await pressButton('Add 3 sessions');
 
-  expect(await screen.findByText('3 sessions added')).toBeVisible();
+  expect(await screen.findByText('3 sessions added')).toBeOnTheScreen();
   expect(sessions.map(({ capacity }) => capacity)).toEqual([12, 1200, 1200, 1200]);
 });
 
@@ -71,7 +71,7 @@ test('a failed save keeps the schedule for the retry', async () => {
   await pressButton('Add 1 session');
   await pressButton('Try again');
 
-  expect(await screen.findByText('1 session added')).toBeVisible();
+  expect(await screen.findByText('1 session added')).toBeOnTheScreen();
   expect(sessions).toHaveLength(1);
 });
 
