@@ -12,11 +12,10 @@ import { Text } from './Text';
 interface Props {
   /** `2027-06`. */
   month: string;
-  maxMonth?: string;
   onChange(month: string): void;
 }
 
-export function MonthNavigator({ month, maxMonth, onChange }: Props): ReactElement {
+export function MonthNavigator({ month, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -33,7 +32,6 @@ export function MonthNavigator({ month, maxMonth, onChange }: Props): ReactEleme
         variant="plain"
         icon={ChevronRight}
         label={t('common.nextMonth')}
-        isDisabled={maxMonth !== undefined && month >= maxMonth}
         onPress={() => onChange(addMonths(month, 1))}
       />
     </View>

@@ -89,6 +89,15 @@ test('a failed settlement shows its reason and its bookings', async () => {
 
   await pressButton(/^10 May – 16 May/);
 
-  expect(await screen.findByText('The payout failed: The account is closed')).toBeVisible();
+  expect(await screen.findByText(/^The payout failed: The account is closed/)).toBeVisible();
   expect(await screen.findByRole('button', { name: /^Hannah · K7M2QX/ })).toBeVisible();
+});
+
+test('a later month shows its confirmed bookings without an income summary', async () => {
+  await openEarnings([{ status: 'confirmed', localDate: `${addMonths(month, 1)}-15` }]);
+
+  await pressButton('Next month');
+
+  expect(await screen.findByText('1 confirmed booking')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Net income/ })).toBeNull();
 });

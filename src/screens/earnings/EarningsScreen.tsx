@@ -30,6 +30,7 @@ export function EarningsScreen(): ReactElement {
   const earningsQuery = useEarnings(month);
   const settlementsQuery = useSettlements();
   const exportMonth = useMonthExport();
+  const isFuture = month > currentMonth;
 
   return (
     <Screen
@@ -50,8 +51,8 @@ export function EarningsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <Card isFlush>
-              <MonthNavigator month={month} maxMonth={currentMonth} onChange={setMonth} />
-              {month <= addMonths(currentMonth, -CHART_MONTH_COUNT) && (
+              <MonthNavigator month={month} onChange={setMonth} />
+              {(isFuture || month <= addMonths(currentMonth, -CHART_MONTH_COUNT)) && (
                 <Button variant="link" label={t('earnings.thisMonth')} onPress={() => setMonth(currentMonth)} />
               )}
             </Card>
@@ -59,6 +60,7 @@ export function EarningsScreen(): ReactElement {
               {(earnings) => (
                 <MonthFigures
                   earnings={earnings}
+                  isFuture={isFuture}
                   hasDetails={!earningsQuery.isPlaceholderData}
                   onSelectMonth={setMonth}
                 />

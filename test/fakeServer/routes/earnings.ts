@@ -38,6 +38,7 @@ function sumByOffering(bookings: Booking[], month: string): Schemas['OfferingTot
 }
 
 function listHistoryMonths(month: string, currentMonth: string): string[] {
+  if (month > currentMonth) return listHistoryMonths(month, addMonths(currentMonth, HISTORY_MONTH_COUNT));
   const months = Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
     addMonths(currentMonth, index + 1 - HISTORY_MONTH_COUNT),
   );

@@ -21,18 +21,24 @@ const EXCLUDED_GROUPS = [
   { name: 'noShows', status: 'no_show', icon: UserX },
 ] as const;
 
+interface Props {
+  earnings: Schemas['Earnings'];
+  isFuture: boolean;
+}
+
 /** Net amounts: the income by offering, then what the month's income leaves out. */
-export function MonthBreakdown({ earnings }: { earnings: Schemas['Earnings'] }): ReactElement {
+export function MonthBreakdown({ earnings, isFuture }: Props): ReactElement {
   const { t } = useTranslation();
   const openMonthBookings = useOpenMonthBookings(earnings.month);
   const excludedTotals = EXCLUDED_GROUPS.flatMap((group) =>
     earnings[group.name].map((total) => ({ ...group, ...total })),
   );
+  const noticeKey = isFuture && excludedTotals.length === 0 ? 'earnings.noUpcoming' : 'earnings.noIncome';
 
   return (
     <>
       {earnings.offerings.length === 0 ? (
-        <Notice tone="neutral" icon={Info} message={t('earnings.noIncome')} />
+        <Notice tone="neutral" icon={Info} message={t(noticeKey)} />
       ) : (
         <>
           <SectionHeader title={t('earnings.byOffering')} />

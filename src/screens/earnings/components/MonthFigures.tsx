@@ -14,15 +14,19 @@ import { SummaryCard } from './SummaryCard';
 
 interface Props {
   earnings: Schemas['Earnings'];
+  /** Whether the month is after the current one. */
+  isFuture: boolean;
   /** False while only the month's totals are known. */
   hasDetails: boolean;
   onSelectMonth(month: string): void;
 }
 
-export function MonthFigures({ earnings, hasDetails, onSelectMonth }: Props): ReactElement {
+export function MonthFigures({ earnings, isFuture, hasDetails, onSelectMonth }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const summaries = listMonthSummaries(earnings, useProfile().currency);
+  const { currency } = useProfile();
+  // An offering in a timezone ahead of the profile's can have income in the next month.
+  const summaries = isFuture && earnings.totals.length === 0 ? [] : listMonthSummaries(earnings, currency);
   return (
     <>
       {summaries.map((summary) => (
@@ -34,7 +38,7 @@ export function MonthFigures({ earnings, hasDetails, onSelectMonth }: Props): Re
           onSelectMonth={onSelectMonth}
         />
       ))}
-      {hasDetails && <MonthBreakdown earnings={earnings} />}
+      {hasDetails && <MonthBreakdown earnings={earnings} isFuture={isFuture} />}
       {!hasDetails && isOnline && <Skeleton shapes={['row', 'row']} />}
       {!hasDetails && !isOnline && <Notice tone="neutral" icon={WifiOff} message={t('earnings.detailsOffline')} />}
     </>
