@@ -106,3 +106,17 @@ test('turning the feed off removes its link', async () => {
   expect(await screen.findByRole('button', { name: 'Create link' })).toBeVisible();
   expect(screen.queryByText(FEED_URL)).toBeNull();
 });
+
+test('a cancellation whose response was lost returns to the calendar', async () => {
+  const { server, setOnline } = await openChangeForm(/^Cancel sessions/);
+  server.failNextRequest('POST /session-changes', 'loseResponse');
+  await typeText('Message to guests', 'A storm is coming.');
+  await pressButton('Cancel 2 sessions');
+  await pressButton('Yes, cancel');
+  await screen.findByText(/^No answer from Daymark/);
+
+  setOnline(true);
+
+  expect(await screen.findByText(/^That went through/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Close or change dates' })).toBeVisible();
+});

@@ -83,3 +83,17 @@ test('leaving with an unsaved schedule asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
+
+test('a save whose response was lost closes the editor', async () => {
+  const { server, offering, sessions, setOnline } = await openSessionEditor();
+  server.failNextRequest(`POST /offerings/${offering.id}/sessions`, 'loseResponse');
+  await addStartTime('09:00');
+  await pressButton('Add 1 session');
+  await screen.findByText(/^No answer from Daymark/);
+
+  setOnline(true);
+
+  expect(await screen.findByText(/^That went through/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'All sessions' })).toBeVisible();
+  expect(sessions).toHaveLength(1);
+});

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -12,6 +11,7 @@ import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { useToday } from '@/lib/useToday';
 import { PreviewCard } from '@/screens/sessions/components/PreviewCard';
+import { useCloseWhenApplied } from '@/screens/sessions/useCloseWhenApplied';
 
 import { useApplyChange, useChangePreview } from '../queries';
 import {
@@ -33,7 +33,6 @@ interface Props {
 
 export function ChangeForm({ offerings, initialDate }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const applyChange = useApplyChange();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -49,10 +48,11 @@ export function ChangeForm({ offerings, initialDate }: Props): ReactElement {
   const preview = useChangePreview(previewInput, isComplete);
   const summary = isComplete && preview.data && canApplyChange(preview.data) ? preview.data : undefined;
 
-  // An effect, so that the leave guard is off by then.
-  useEffect(() => {
-    if (applyChange.isSuccess) navigation.goBack();
-  }, [applyChange.isSuccess, navigation]);
+  const isApplied = useCloseWhenApplied({
+    form,
+    isSuccess: applyChange.isSuccess,
+    previewSessionCount: preview.data?.sessionCount,
+  });
 
   const requestConfirmation = (): void => {
     Keyboard.dismiss();
@@ -98,7 +98,7 @@ export function ChangeForm({ offerings, initialDate }: Props): ReactElement {
           onDismiss={() => setIsConfirming(false)}
         />
       )}
-      <LeaveGuard hasUnsavedChanges={message.trim() !== '' && !applyChange.isSuccess} />
+      <LeaveGuard hasUnsavedChanges={message.trim() !== '' && !isApplied} />
     </Screen>
   );
 }

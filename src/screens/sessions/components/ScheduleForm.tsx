@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,6 +27,7 @@ import {
   getScheduleDates,
   scheduleSchema,
 } from '../schedule';
+import { useCloseWhenApplied } from '../useCloseWhenApplied';
 import { DateRangeFields } from './DateRangeFields';
 import { PreviewCard } from './PreviewCard';
 import { SchedulePreview } from './SchedulePreview';
@@ -38,7 +38,6 @@ const MODES = ['single', 'weekly'] as const;
 
 export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const today = useToday(offering.timezone);
   const nextSession = useOfferingSessions(offering.id, { from: today }).data?.pages[0]?.items[0];
   const createSessions = useCreateSessions(offering.id);
@@ -57,10 +56,11 @@ export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): R
   // A refusal concerns the whole schedule: a past start time is also corrected by a later date.
   useEffect(() => setStatus(undefined), [values, setStatus]);
 
-  // An effect, so that the leave guard is off by then.
-  useEffect(() => {
-    if (createSessions.isSuccess) navigation.goBack();
-  }, [createSessions.isSuccess, navigation]);
+  const isApplied = useCloseWhenApplied({
+    form,
+    isSuccess: createSessions.isSuccess,
+    previewSessionCount: sessionCount,
+  });
 
   return (
     <Screen
@@ -106,7 +106,7 @@ export function ScheduleForm({ offering }: { offering: Schemas['Offering'] }): R
           {(data) => <SchedulePreview preview={data} timezone={offering.timezone} />}
         </PreviewCard>
       </Form>
-      <LeaveGuard hasUnsavedChanges={form.dirty && !createSessions.isSuccess} />
+      <LeaveGuard hasUnsavedChanges={form.dirty && !isApplied} />
     </Screen>
   );
 }
