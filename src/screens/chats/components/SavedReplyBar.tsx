@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { setComposerText, useChatStore } from '@/stores/chatStore';
 
 import { appendReply } from '../formatting';
 import { useSavedReplies } from '../savedReplyQueries';
+import { SavedReplyChips } from './SavedReplyChips';
 
 /** A tap puts the reply into the composer, where the partner can adapt it before sending. */
 export function SavedReplyBar({ threadId }: { threadId: string }): ReactElement {
@@ -26,15 +26,7 @@ export function SavedReplyBar({ threadId }: { threadId: string }): ReactElement 
   return (
     <View style={styles.bar}>
       <ChipBar>
-        {replies.map(({ id, title, text }, index) => (
-          <Chip
-            key={id}
-            label={title}
-            icon={index === 0 ? Zap : undefined}
-            accessibilityLabel={t('chats.savedReplies.insert', { title })}
-            onPress={() => insertReply(text)}
-          />
-        ))}
+        <SavedReplyChips replies={replies} onInsert={insertReply} />
         <Chip
           label={t(hasReplies ? 'chats.savedReplies.manage' : 'chats.savedReplies.title')}
           icon={hasReplies ? Pencil : Plus}
