@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +31,15 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const { data, error, dataUpdatedAt } = query;
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), headerQuery?.refetch()]);
+
+  // A list that is laid out while hidden has no height, so it would report its end after every page.
+  const loadNextPage = (): void => {
+    if (query.hasNextPage && navigation.isFocused()) void query.fetchNextPage({ cancelRefetch: false });
+  };
 
   return (
     <FlashList
@@ -43,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       // A new first row must be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={CardGap}
       ListEmptyComponent={

@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { createBookingFixture } from '@test/fixtures';
 import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openPendingBooking() {
   const booking = createBookingFixture();
@@ -84,4 +85,21 @@ test('a date range that ends before it starts is not applied', async () => {
 
   expect(await screen.findByText('Choose a date on or after the first one.')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Remove filter/ })).toBeNull();
+});
+
+test('a list loads its next page only while it is in view', async () => {
+  const { server } = await renderApp({ state: { bookings: Array.from({ length: 31 }, () => createBookingFixture()) } });
+  const listNextPageRequests = () => server.listRequests('GET /bookings').filter(({ query }) => query.cursor);
+  await pressTab(/^Bookings/);
+  await screen.findAllByText('Hannah · 4 guests');
+  const list = screen.UNSAFE_getByType(FlashList);
+  await pressTab(/^Chats/);
+
+  fireEvent(list, 'endReached');
+  await screen.findByText('No messages yet');
+  expect(listNextPageRequests()).toHaveLength(0);
+  await pressTab(/^Bookings/);
+  fireEvent(list, 'endReached');
+
+  await waitFor(() => expect(listNextPageRequests()).toHaveLength(1));
 });

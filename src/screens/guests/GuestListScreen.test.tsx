@@ -116,3 +116,32 @@ test('the attendance review completes only the selected bookings', async () => {
   expect(await screen.findByText('1 booking marked completed')).toBeOnTheScreen();
   expect([amara.status, elodie.status]).toEqual(['confirmed', 'completed']);
 });
+
+test('the list is refetched after scanning, not during it', async () => {
+  const { device, server } = await openGuestList();
+  const countListRequests = () => server.listRequests('GET /bookings').filter(({ query }) => query.sessionId).length;
+  await pressButton('Scan tickets');
+  await screen.findByTestId('scanner');
+  const initialCount = countListRequests();
+
+  act(() => device.scanCode(TICKET_CODES.amara));
+  await screen.findByText('Checked in');
+  act(() => device.scanCode(TICKET_CODES.elodie));
+  await screen.findByText('Élodie · 2 guests');
+  expect(countListRequests()).toBe(initialCount);
+  await pressButton('Back');
+
+  expect(await screen.findByText('5 of 5 guests arrived')).toBeVisible();
+  await waitFor(() => expect(countListRequests()).toBe(initialCount + 1));
+});
+
+test('Message all adds a saved reply after the typed text', async () => {
+  const { server } = await openGuestList();
+  server.state.savedReplies.push({ id: 'parking', title: 'Parking', text: 'Park by the station.' });
+  await pressButton('Message all');
+  await typeText('Message', 'Good morning!');
+
+  await pressButton('Insert saved reply Parking');
+
+  expect(await screen.findByDisplayValue('Good morning! Park by the station.')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +37,8 @@ export function useSessionBookings(sessionId: string): UseQueryResult<Booking[]>
   return useQuery({
     queryKey: ['bookings', 'session', sessionId],
     queryFn: () => fetchSessionBookings(sessionId),
+    // Behind the scanner, each check-in would download the whole list again.
+    subscribed: useIsFocused(),
     refetchInterval: ({ state }) => state.data?.some(isAwaitingCheckIn) === true && MINUTE_MS,
   });
 }
