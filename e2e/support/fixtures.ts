@@ -1,13 +1,6 @@
-import { test as base, expect, type Page } from '@playwright/test';
-import { Partner } from '../../dev/api/partner';
-import { DEMO_CREDENTIALS } from '../../dev/credentials';
-import { Backend } from './backend';
+import { expect, type Page } from '@playwright/test';
+import { test as base, type BackendFixtures } from './backendFixtures';
 import { PreviewApp } from './previewApp';
-import { createSeededStorage } from './seededStorage';
-import { createStorage, createTestStorageName } from './storage';
-import { TestData } from './testData';
-
-const BACKEND_TIMEOUT_MS = 600_000;
 
 const FOREIGN_CONSOLE_MESSAGES = [
   // Chromium logs each failed request, which the app handles.
@@ -30,14 +23,7 @@ function collectConsoleProblems(page: Page, problems: string[]): void {
   });
 }
 
-export interface Fixtures {
-  /** With `test.use({ isSeeded: true })` the backend holds the seed, and `partner` is the demo account. */
-  isSeeded: boolean;
-  backend: Backend;
-  /** A new partner with a profile and no other data. */
-  partner: Partner;
-  /** Creates records for `partner`. */
-  data: TestData;
+interface BrowserFixtures {
   /** Console errors, warnings and uncaught exceptions. Any that remain at the end fail the test. */
   consoleProblems: string[];
   app: PreviewApp;
@@ -45,27 +31,10 @@ export interface Fixtures {
   createApp: () => Promise<PreviewApp>;
 }
 
-export const test = base.extend<Fixtures>({
-  isSeeded: [false, { option: true }],
+export type Fixtures = BackendFixtures & BrowserFixtures;
 
+export const test = base.extend<BrowserFixtures>({
   baseURL: async ({ baseURL }, provide) => provide(baseURL ?? process.env.PREVIEW_URL),
-
-  backend: [
-    async ({ isSeeded }, provide, testInfo) => {
-      const name = createTestStorageName();
-      const backend = await Backend.start(await (isSeeded ? createSeededStorage(name) : createStorage(name)));
-      await provide(backend);
-      await backend.close();
-      if (testInfo.status !== testInfo.expectedStatus) await testInfo.attach('server.log', { path: backend.logPath });
-    },
-    { timeout: BACKEND_TIMEOUT_MS },
-  ],
-
-  partner: async ({ backend, isSeeded }, provide) => {
-    await provide(await (isSeeded ? Partner.signIn(backend.apiUrl, DEMO_CREDENTIALS) : backend.createPartner()));
-  },
-
-  data: async ({ backend, partner }, provide) => provide(new TestData(backend, partner)),
 
   consoleProblems: [
     async ({ page }, provide) => {

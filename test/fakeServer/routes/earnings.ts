@@ -1,7 +1,10 @@
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone } from 'date-fns-tz';
 import { Router, type Response } from 'express';
 
 import type { Schemas } from '@/lib/api/types';
-import { addMonths, getLocalDate } from '@/lib/dateTime';
 
 import { createPage } from '../pagination';
 import { findById } from '../problem';
@@ -37,6 +40,10 @@ function sumByOffering(bookings: Booking[], month: string): Schemas['OfferingTot
   });
 }
 
+function addMonths(month: string, monthCount: number): string {
+  return format(addCalendarMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
 function listHistoryMonths(month: string, currentMonth: string): string[] {
   if (month > currentMonth) return listHistoryMonths(month, addMonths(currentMonth, HISTORY_MONTH_COUNT));
   const months = Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
@@ -56,7 +63,7 @@ export function createEarningsRoutes(state: FakeState) {
   return Router()
     .get('/earnings', ({ query }, response) => {
       const month = String(query.month);
-      const currentMonth = getLocalDate(Date.now(), state.account.profile?.timezone ?? 'UTC').slice(0, 7);
+      const currentMonth = formatInTimeZone(Date.now(), state.account.profile?.timezone ?? 'UTC', 'yyyy-MM');
       response.json({
         month,
         totals: sumBookings(state.bookings, month, 'completed'),
