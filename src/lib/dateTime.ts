@@ -41,6 +41,10 @@ export function getLocalDate(instant: Instant, timezone: string): string {
   return formatInTimeZone(instant, resolveTimezone(timezone), 'yyyy-MM-dd');
 }
 
+export function isToday(instant: Instant, timezone: string, now: number): boolean {
+  return getLocalDate(instant, timezone) === getLocalDate(now, timezone);
+}
+
 export function addDaysToLocalDate(localDate: string, dayCount: number): string {
   return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
@@ -84,6 +88,11 @@ export function formatDayAndTime(instant: Instant, timezone: string, now: number
     time: formatTime(instant, timezone),
   });
   return appendTimezone(text, instant, timezone);
+}
+
+/** "10:00" for today, and otherwise "Tue 15 Jun, 10:00". */
+export function formatRecentTime(instant: Instant, timezone: string, now: number): string {
+  return isToday(instant, timezone, now) ? formatTime(instant, timezone) : formatDayAndTime(instant, timezone, now);
 }
 
 /** "10:00 – 14:00"; an end on another day names that day. */

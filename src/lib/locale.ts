@@ -6,7 +6,8 @@ const [calendar] = getCalendars();
 /** The phone's regional settings at start-up. */
 export const deviceLocale = {
   languageTag: locale.languageTag,
-  regionCode: locale.regionCode,
+  /** ISO 3166-1 alpha-2. Undefined for a region that is no country, such as 419 (Latin America). */
+  countryCode: locale.regionCode?.match(/^[A-Z]{2}$/i)?.[0],
   currencyCode: locale.currencyCode,
   decimalSeparator: locale.decimalSeparator ?? '.',
   uses24HourClock: calendar.uses24hourClock,

@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatLocalDate } from '@/lib/dateTime';
+import { formatShortDate } from '@/lib/dateTime';
 import { useServices } from '@/services/ServicesContext';
 
 import { Field, useFieldMessage, type FieldProps } from './Field';
@@ -23,14 +23,13 @@ export function DateField({ today, minimumDate, placeholder, ...fieldProps }: Pr
   const { DateTimePicker } = useServices();
   const [{ value }, , { setValue }] = useField<string>(fieldProps.name);
   const [isOpen, setIsOpen] = useState(false);
-  const isCurrentYear = value.slice(0, 4) === today.slice(0, 4);
 
   return (
     <Field {...fieldProps}>
       <PickerButton
         label={fieldProps.label}
         icon={Calendar}
-        valueText={value && formatLocalDate(value, isCurrentYear ? 'dayMonth' : 'dayMonthYear')}
+        valueText={value && formatShortDate(value, today)}
         placeholder={placeholder ?? t('common.choose')}
         hasError={useFieldMessage(fieldProps.name) !== undefined}
         onPress={() => setIsOpen(true)}

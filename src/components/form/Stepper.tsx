@@ -4,20 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { number, type NumberSchema } from 'yup';
+import { number } from 'yup';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { fonts, MIN_TARGET_SIZE, spacing } from '@/constants/theme';
-import { describeFieldError } from '@/lib/api/errorMessages';
+import type { CountLimits } from '@/lib/form/fieldSchemas';
+import { normalizeNumberText } from '@/lib/numberText';
 
 import { Field, useFieldMessage } from './Field';
 import { Input } from './Input';
-
-interface CountLimits {
-  minimum: number;
-  maximum: number;
-}
 
 interface Props {
   /** The path of a Formik number, which is 0 while the input is empty. */
@@ -26,12 +22,6 @@ interface Props {
   hint?: string;
   /** Bounds the buttons. A typed number outside them is left to the form's validation. */
   limits: CountLimits;
-}
-
-export function createCountSchema({ minimum, maximum }: CountLimits): NumberSchema<number | undefined> {
-  return number()
-    .min(minimum, () => describeFieldError({ code: 'too_small', limit: minimum }))
-    .max(maximum, () => describeFieldError({ code: 'too_large', limit: maximum }));
 }
 
 /** A whole number that is typed, or changed by one with the buttons beside it. */
@@ -68,7 +58,7 @@ export function Stepper({ name, label, hint, limits: { minimum, maximum } }: Pro
             placeholder="0"
             hasError={useFieldMessage(name) !== undefined}
             value={value === 0 ? '' : String(value)}
-            onChangeText={(text) => setValue(Number(text.replace(/\D/g, '')))}
+            onChangeText={(text) => setValue(Number(normalizeNumberText(text).replace(/\D/g, '')))}
             frameStyle={[styles.frame, value > 999 && styles.wideFrame]}
             style={styles.input}
           />

@@ -9,17 +9,11 @@ import type { QueryState } from '@/components/states/QueryContent';
 import { Text } from '@/components/Text';
 import { radii, spacing } from '@/constants/theme';
 import { isRetryable } from '@/lib/api/ApiError';
-import { formatDayAndTime, formatTime, getLocalDate } from '@/lib/dateTime';
+import { formatRecentTime } from '@/lib/dateTime';
 import { deviceLocale } from '@/lib/locale';
 import { useColors } from '@/lib/useColors';
 import { useNow } from '@/lib/useNow';
 import { useIsOnline } from '@/stores/connectivityStore';
-
-function formatUpdateTime(updatedAt: number, now: number): string {
-  const { timezone } = deviceLocale;
-  const isToday = getLocalDate(updatedAt, timezone) === getLocalDate(now, timezone);
-  return isToday ? formatTime(updatedAt, timezone) : formatDayAndTime(updatedAt, timezone, now);
-}
 
 /** Says why the screen may be out of date, and how old its data is. */
 export function StatusBanner({ query }: { query?: QueryState }): ReactElement | null {
@@ -28,7 +22,7 @@ export function StatusBanner({ query }: { query?: QueryState }): ReactElement | 
   const isOnline = useIsOnline();
   const now = useNow();
   const age = query?.dataUpdatedAt
-    ? t('common.offline.lastUpdated', { time: formatUpdateTime(query.dataUpdatedAt, now) })
+    ? t('common.offline.lastUpdated', { time: formatRecentTime(query.dataUpdatedAt, deviceLocale.timezone, now) })
     : '';
 
   if (!isOnline) {

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Notice } from '@/components/Notice';
+import { describeError } from '@/lib/api/errorMessages';
 
 import { Dialog } from './Dialog';
 
@@ -15,6 +17,8 @@ export interface ConfirmDialogProps extends PropsWithChildren {
   isDestructive?: boolean;
   isBusy?: boolean;
   requiresConnection?: boolean;
+  /** Why the last confirmation failed. A snackbar would be hidden behind the dialog. */
+  error?: Error | null;
   onConfirm(): void;
   onDismiss(): void;
 }
@@ -25,7 +29,9 @@ export function ConfirmDialog({
   isDestructive,
   isBusy,
   requiresConnection = true,
+  error,
   onConfirm,
+  children,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +50,9 @@ export function ConfirmDialog({
           />
         </ButtonRow>
       }
-    />
+    >
+      {children}
+      {error && <Notice tone="danger" message={describeError(error)} />}
+    </Dialog>
   );
 }

@@ -1,16 +1,15 @@
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
 import { Chip, ChipGroup } from '@/components/Chip';
-import { FormError } from '@/components/form/FormError';
 import { TextField } from '@/components/form/TextField';
 import { createTextSchema, type TextLimits } from '@/lib/form/fieldSchemas';
 import { useApiForm } from '@/lib/form/useApiForm';
 
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import type { ConfirmDialogProps } from './ConfirmDialog';
+import { FormDialog } from './FormDialog';
 
-interface Props extends Omit<ConfirmDialogProps, 'onConfirm' | 'isBusy'> {
+interface Props extends Omit<ConfirmDialogProps, 'onConfirm' | 'isBusy' | 'error'> {
   fieldLabel: string;
   placeholder?: string;
   initialText?: string;
@@ -43,24 +42,21 @@ export function TextPromptDialog({
   });
 
   return (
-    <FormikProvider value={form}>
-      <ConfirmDialog {...dialogProps} isBusy={form.isSubmitting} onConfirm={form.submitForm}>
-        {children}
-        {suggestions && (
-          <ChipGroup>
-            {suggestions.map((text) => (
-              <Chip
-                key={text}
-                label={text}
-                isSelected={form.values.text === text}
-                onPress={() => form.setFieldValue('text', text)}
-              />
-            ))}
-          </ChipGroup>
-        )}
-        <TextField name="text" label={fieldLabel} placeholder={placeholder} multiline />
-        <FormError />
-      </ConfirmDialog>
-    </FormikProvider>
+    <FormDialog form={form} {...dialogProps}>
+      {children}
+      {suggestions && (
+        <ChipGroup>
+          {suggestions.map((text) => (
+            <Chip
+              key={text}
+              label={text}
+              isSelected={form.values.text === text}
+              onPress={() => form.setFieldValue('text', text)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <TextField name="text" label={fieldLabel} placeholder={placeholder} multiline />
+    </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { string, type StringSchema } from 'yup';
+import { number, string, type NumberSchema, type StringSchema } from 'yup';
 
 import { describeFieldError } from '@/lib/api/errorMessages';
 import { countCodePoints } from '@/lib/text';
@@ -20,4 +20,15 @@ export function createTextSchema({ minLength = 0, maxLength }: TextLimits): Stri
         : describeFieldError({ code: length === 0 ? 'required' : 'too_short', limit: minLength });
     return context.createError({ message });
   });
+}
+
+export interface CountLimits {
+  minimum: number;
+  maximum: number;
+}
+
+export function createCountSchema({ minimum, maximum }: CountLimits): NumberSchema<number | undefined> {
+  return number()
+    .min(minimum, () => describeFieldError({ code: 'too_small', limit: minimum }))
+    .max(maximum, () => describeFieldError({ code: 'too_large', limit: maximum }));
 }

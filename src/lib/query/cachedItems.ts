@@ -27,8 +27,8 @@ export function findCachedItem<Data, Item extends { id: string }>(
   return undefined;
 }
 
-export function listPagedItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
-  return data.pages.flatMap((page) => page.items);
+export function listPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
 /** Replaces item in every paged list under queryKey that contains it. */

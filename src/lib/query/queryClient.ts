@@ -22,6 +22,9 @@ export const BOOKING_ROOTS: QueryRoot[] = ['home', 'bookings', 'sessions', 'thre
 /** What a change to an offering or to its sessions makes stale. */
 export const OFFERING_ROOTS: QueryRoot[] = ['home', 'offerings', 'sessions', 'bookings'];
 
+/** What cancelling sessions makes stale: their bookings change, and each chat gets the message. */
+export const SESSION_CANCELLATION_ROOTS: QueryRoot[] = [...BOOKING_ROOTS, 'offerings', 'messages'];
+
 const STALE_TIME_MS = 30_000;
 const MAX_NETWORK_RETRY_COUNT = 5;
 

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
-import { Skeleton } from '@/components/states/Skeleton';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 
 import { SignOutButton } from './components/SignOutButton';
 import { useAccount } from './queries';
@@ -19,11 +17,7 @@ export function AccountLoadingScreen(): ReactElement {
       title={t('common.appName')}
       headerAction={(query.isError || query.isPaused) && <SignOutButton variant="link" />}
     >
-      <ScrollContent>
-        <QueryContent query={query} skeleton={<Skeleton shapes={['row', 'card', 'card']} />}>
-          {() => null}
-        </QueryContent>
-      </ScrollContent>
+      <QueryPlaceholder query={query} shapes={['row', 'card', 'card']} />
     </Screen>
   );
 }

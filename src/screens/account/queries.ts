@@ -32,7 +32,7 @@ export function useSaveProfile(): ApiMutation<Schemas['PartnerProfile'], Schemas
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: (input: Schemas['ProfileInput']) =>
-      callApi('put', '/profile', { body: { ...input, phoneRegion: deviceLocale.regionCode ?? undefined } }),
+      callApi('put', '/profile', { body: { ...input, phoneRegion: deviceLocale.countryCode } }),
     // The profile's timezone and currency determine the current day, month and default totals.
     invalidates: ['account', 'home', 'earnings'],
     errorDisplay: 'caller',

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
 import type { Schemas } from '@/lib/api/types';
+import { matchesBookingSearch } from '@/lib/bookingSearch';
 import { addDaysToLocalDate, addMonths, formatDateRange, formatShortDate, getMonthRange } from '@/lib/dateTime';
-import { matchesSearch } from '@/lib/text';
 import type { BookingFilter } from '@/navigation/types';
 
 /** Inclusive local dates. An empty string leaves that end open. */
@@ -63,8 +63,6 @@ export function searchBookings(
   return bookings
     .filter((booking) => !offeringId || booking.offeringId === offeringId)
     .filter(({ localDate }) => (!from || localDate >= from) && (!to || localDate <= to))
-    .filter((booking) =>
-      matchesSearch([booking.travelerFirstName, booking.reference, ...booking.participantNames].join(' '), q),
-    )
+    .filter((booking) => matchesBookingSearch(booking, q))
     .sort((first, second) => Date.parse(second.startsAt) - Date.parse(first.startsAt));
 }

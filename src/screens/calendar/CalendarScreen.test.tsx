@@ -1,6 +1,8 @@
-import { createOfferingFixture, createSessionFixture } from '@test/fixtures';
+import { createAccountStorage } from '@/lib/accountStorage';
+import { setAppState } from '@test/appState';
+import { createOfferingFixture, createSessionFixture, USER_ID } from '@test/fixtures';
 import { pressButton, renderApp, typeText } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const FEED_URL = 'https://daymark.test/calendar-feeds/secret';
 
@@ -20,12 +22,16 @@ async function openCalendar() {
   return { ...context, sessions };
 }
 
-async function openChangeForm(action: RegExp) {
-  const context = await openCalendar();
+async function fillChangeForm(action: RegExp) {
   await pressButton('Close or change dates');
   fireEvent.press(await screen.findByRole('radio', { name: action }));
   await pressButton(/^From/);
   await typeText('Pick a date', '2099-06-02');
+}
+
+async function openChangeForm(action: RegExp) {
+  const context = await openCalendar();
+  await fillChangeForm(action);
   return context;
 }
 
@@ -60,6 +66,23 @@ test('a change leaves out the offerings that are not chosen', async () => {
 
   expect(await screen.findByText('Sales stopped for 1 session')).toBeOnTheScreen();
   expect(sessions.map(({ salesStopped }) => salesStopped)).toEqual([true, false]);
+});
+
+test('"All offerings" covers an offering that the cached list lacked', async () => {
+  const { server, restartApp } = await openChangeForm(/^Stop sales/);
+  await screen.findByRole('button', { name: 'Stop sales for 2 sessions' });
+  setAppState('background');
+  await waitFor(async () => expect(await createAccountStorage(USER_ID).getItem('query-cache')).toContain('"all"'));
+  const offering = createOfferingFixture({ title: 'Forest Stream Walk' });
+  server.state.offerings.push(offering);
+  server.state.sessions.push(createSessionFixture({ offeringId: offering.id, startsAt: '2099-06-02T08:00:00Z' }));
+
+  setAppState('active');
+  restartApp();
+  await pressButton('Calendar');
+  await fillChangeForm(/^Stop sales/);
+
+  expect(await screen.findByRole('button', { name: 'Stop sales for 3 sessions' })).toBeVisible();
 });
 
 test('a failed cancellation keeps the message', async () => {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { CardSegment } from '@/components/CardSegment';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
@@ -62,12 +61,8 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
             <SectionHeader title={formatLocalDate(date, 'longDay')} />
           </View>
         }
-        ItemSeparatorComponent={null}
-        renderItem={(session, index, sessions) => (
-          <CardSegment isFirst={index === 0} isLast={index === sessions.length - 1}>
-            <SessionRow session={session} />
-          </CardSegment>
-        )}
+        isSingleCard
+        renderItem={(session) => <SessionRow session={session} />}
         skeleton={<Skeleton shapes={['row', 'row']} />}
         emptyState={
           <EmptyState

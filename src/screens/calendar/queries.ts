@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { usePagedQuery, type PagedQuery } from '@/lib/query/pagination';
-import { BOOKING_ROOTS } from '@/lib/query/queryClient';
+import { SESSION_CANCELLATION_ROOTS } from '@/lib/query/queryClient';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import { PREVIEW_QUERY_OPTIONS } from '@/screens/sessions/queries';
 import { showSnackbar } from '@/stores/snackbarStore';
@@ -40,7 +40,7 @@ export function useApplyChange(): ApiMutation<ChangeSummary, ChangeInput> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: (body: ChangeInput) => callApi('post', '/session-changes', { body }),
-    invalidates: [...BOOKING_ROOTS, 'offerings', 'messages'],
+    invalidates: SESSION_CANCELLATION_ROOTS,
     errorDisplay: 'caller',
     onSuccess: ({ sessionCount }, { action }) =>
       showSnackbar(t(`calendar.change.actions.${action}.done`, { count: sessionCount })),

@@ -1,11 +1,10 @@
 import { t } from 'i18next';
 import { array, number, object, string } from 'yup';
 
-import { createCountSchema } from '@/components/form/Stepper';
 import { describeFieldError } from '@/lib/api/errorMessages';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
-import { createTextSchema } from '@/lib/form/fieldSchemas';
+import { createCountSchema, createTextSchema } from '@/lib/form/fieldSchemas';
 import { DEFAULT_CAPACITY } from '@/screens/sessions/schedule';
 
 type Input = Schemas['SessionChangeInput'];

@@ -5,9 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
-import { Skeleton } from '@/components/states/Skeleton';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -33,11 +31,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
         {thread ? (
           <Conversation key={threadId} thread={thread} messagesQuery={messagesQuery} />
         ) : (
-          <ScrollContent>
-            <QueryContent query={threadQuery} skeleton={<Skeleton shapes={['row']} />}>
-              {() => null}
-            </QueryContent>
-          </ScrollContent>
+          <QueryPlaceholder query={threadQuery} shapes={['row']} />
         )}
       </Screen>
     </KeyboardAvoidingView>

@@ -1,10 +1,11 @@
 import type { Schemas } from '@/lib/api/types';
-import { formatDay, formatTime, getLocalDate } from '@/lib/dateTime';
+import { formatDay, formatTime, isToday } from '@/lib/dateTime';
 
 /** The time of a message from today, and otherwise its day. */
 export function formatLastMessageTime({ lastMessageAt, timezone }: Schemas['ChatThread'], now: number): string {
-  const isToday = getLocalDate(lastMessageAt, timezone) === getLocalDate(now, timezone);
-  return isToday ? formatTime(lastMessageAt, timezone) : formatDay(lastMessageAt, timezone, now);
+  return isToday(lastMessageAt, timezone, now)
+    ? formatTime(lastMessageAt, timezone)
+    : formatDay(lastMessageAt, timezone, now);
 }
 
 /** Adds a saved reply after the typed text, which is never replaced. */

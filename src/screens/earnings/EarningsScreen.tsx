@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardSegment } from '@/components/CardSegment';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { MonthNavigator } from '@/components/MonthNavigator';
@@ -69,12 +68,8 @@ export function EarningsScreen(): ReactElement {
             <SectionHeader title={t('earnings.settlements.title')} />
           </View>
         }
-        ItemSeparatorComponent={null}
-        renderItem={(settlement, index, items) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <SettlementRow settlement={settlement} />
-          </CardSegment>
-        )}
+        isSingleCard
+        renderItem={(settlement) => <SettlementRow settlement={settlement} />}
         skeleton={<Skeleton shapes={['row', 'row']} />}
         emptyState={
           <EmptyState

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment } from '@/components/CardSegment';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { EmptyState } from '@/components/states/EmptyState';
-import { QueryContent } from '@/components/states/QueryContent';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/theme';
 import { formatDateRange } from '@/lib/dateTime';
@@ -33,11 +31,7 @@ export function SettlementDetailScreen({ route }: ScreenProps<'SettlementDetail'
   if (!settlement) {
     return (
       <Screen title={t('earnings.settlement.title')}>
-        <ScrollContent>
-          <QueryContent query={settlementQuery} skeleton={<Skeleton shapes={['card', 'row', 'row']} />}>
-            {() => null}
-          </QueryContent>
-        </ScrollContent>
+        <QueryPlaceholder query={settlementQuery} shapes={['card', 'row', 'row']} />
       </Screen>
     );
   }
@@ -64,12 +58,8 @@ export function SettlementDetailScreen({ route }: ScreenProps<'SettlementDetail'
             <SectionHeader title={t('common.bookingCount', { count: settlement.bookingCount })} />
           </View>
         }
-        ItemSeparatorComponent={null}
-        renderItem={(booking, index, items) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <SettledBookingRow booking={booking} />
-          </CardSegment>
-        )}
+        isSingleCard
+        renderItem={(booking) => <SettledBookingRow booking={booking} />}
         skeleton={<Skeleton shapes={['row', 'row', 'row']} />}
         emptyState={
           <EmptyState

@@ -91,6 +91,20 @@ test('cancelling states its consequence and sends the message', async () => {
   expect(server.listRequests(`POST /sessions/${session.id}/cancel`)[0]?.body).toEqual({ message: 'A storm is coming' });
 });
 
+test('the cancellation message stays when the last booking goes while it is typed', async () => {
+  const { server, session } = await openGuestList();
+  await pressButton('More actions');
+  await pressButton('Cancel session');
+  await typeText('Message to guests (optional)', 'A storm is coming');
+
+  Object.assign(session, { activeBookingCount: 0, bookedCount: 0 });
+  server.failNextRequest(`POST /sessions/${session.id}/cancel`);
+  await pressButton('Cancel session');
+  await screen.findByText(/no guests need to be told/);
+
+  expect(screen.getByLabelText('Message to guests (optional)')).toHaveDisplayValue('A storm is coming');
+});
+
 test('a session without bookings can be deleted', async () => {
   const records = createCheckInState({ bookedCount: 0, allowedActions: ['delete'] });
   records.state.bookings = [];

@@ -2,9 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
-import { Skeleton } from '@/components/states/Skeleton';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { formatDayAndTime } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
@@ -33,11 +31,7 @@ export function GuestListScreen({ route }: ScreenProps<'GuestList'>): ReactEleme
   if (!session || hasErrorCode(sessionQuery.error, 'not_found')) {
     return (
       <Screen title={t('guests.title')}>
-        <ScrollContent>
-          <QueryContent query={{ ...sessionQuery, refetch }} skeleton={<Skeleton shapes={['card', 'row', 'row']} />}>
-            {() => null}
-          </QueryContent>
-        </ScrollContent>
+        <QueryPlaceholder query={{ ...sessionQuery, refetch }} shapes={['card', 'row', 'row']} />
       </Screen>
     );
   }

@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 
 import type { Schemas } from '@/lib/api/types';
-import { foldText, matchesSearch } from '@/lib/text';
+import { matchesBookingSearch } from '@/lib/bookingSearch';
+import { foldText } from '@/lib/text';
 
 type Booking = Schemas['Booking'];
 
@@ -29,10 +30,7 @@ export function sortByName(bookings: Booking[]): Booking[] {
 
 /** The headings and rows of the bookings that match searchText. */
 export function buildGuestList(bookings: Booking[], searchText: string): GuestListItem[] {
-  const matches = sortByName(bookings).filter(
-    ({ travelerFirstName, participantNames, reference }) =>
-      searchText === '' || matchesSearch([travelerFirstName, ...participantNames, reference].join(' '), searchText),
-  );
+  const matches = sortByName(bookings).filter((booking) => matchesBookingSearch(booking, searchText));
   return SECTIONS.flatMap((section): GuestListItem[] => {
     const members = matches.filter((booking) => getGuestSection(booking) === section);
     if (members.length === 0) return [];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
-import { BOOKING_ROOTS, OFFERING_ROOTS } from '@/lib/query/queryClient';
+import { OFFERING_ROOTS, SESSION_CANCELLATION_ROOTS } from '@/lib/query/queryClient';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import { storeSession } from '@/screens/sessions/queries';
 import { showSnackbar } from '@/stores/snackbarStore';
@@ -42,7 +42,7 @@ export function useCancelSession(id: string): ApiMutation<Session, string> {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: (message: string) => callApi('post', '/sessions/{id}/cancel', { path: { id }, body: { message } }),
-    invalidates: [...BOOKING_ROOTS, 'offerings', 'messages'],
+    invalidates: SESSION_CANCELLATION_ROOTS,
     errorDisplay: 'caller',
     onSuccess: (session) => {
       storeSession(queryClient, session);

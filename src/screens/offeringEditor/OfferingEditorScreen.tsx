@@ -2,9 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
-import { Skeleton } from '@/components/states/Skeleton';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import { isWaitingDraft, type Draft } from '@/lib/drafts/draft';
 import type { ScreenProps } from '@/navigation/types';
 import { useProfile } from '@/screens/account/queries';
@@ -40,11 +38,7 @@ function ExistingOfferingEditor({ offeringId }: { offeringId: string }): ReactEl
   if (draft) return <OfferingEditor initialDraft={draft} isNew={false} />;
   return (
     <Screen title={t('editor.editTitle')}>
-      <ScrollContent>
-        <QueryContent query={query} skeleton={<Skeleton shapes={['row', 'card', 'photoCard']} />}>
-          {() => null}
-        </QueryContent>
-      </ScrollContent>
+      <QueryPlaceholder query={query} shapes={['row', 'card', 'photoCard']} />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import { t } from 'i18next';
 import { array, object, string, type TestContext, type ValidationError } from 'yup';
 
-import { createCountSchema } from '@/components/form/Stepper';
 import { describeFieldError } from '@/lib/api/errorMessages';
 import { limits } from '@/lib/api/limits.gen';
 import { formatDuration, parseDuration } from '@/lib/duration';
-import { createTextSchema } from '@/lib/form/fieldSchemas';
+import { createCountSchema, createTextSchema } from '@/lib/form/fieldSchemas';
 import { formatMoney } from '@/lib/money';
 import { formatMoneyInput, parseMoney } from '@/lib/moneyInput';
 

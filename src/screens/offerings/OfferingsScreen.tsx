@@ -33,7 +33,7 @@ export function OfferingsScreen({ navigation, route }: BottomTabScreenProps<TabP
   const query = useOfferings(status);
 
   const waitingDrafts = status === 'draft' ? drafts : [];
-  const listedIds = query.data ? listPagedItems(query.data).map(({ id }) => id) : [];
+  const listedIds = listPagedItems(query.data).map(({ id }) => id);
   const unlistedDrafts = waitingDrafts.filter(({ id }) => !listedIds.includes(id));
   const openEditor = (): void => rootNavigation.navigate('OfferingEditor', {});
 

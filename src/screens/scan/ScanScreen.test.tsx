@@ -1,7 +1,8 @@
+import { setAppState } from '@test/appState';
 import { createCheckInState, TICKET_CODES } from '@test/checkInFixtures';
 import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 async function openScanner() {
   const { state, ...records } = createCheckInState();
@@ -9,13 +10,6 @@ async function openScanner() {
   await pressTab('Scan');
   await screen.findByTestId('scanner');
   return { ...context, ...records, scanCode: (code: string) => act(() => context.device.scanCode(code)) };
-}
-
-function setAppState(state: 'active' | 'background') {
-  const originalState = AppState.currentState;
-  AppState.currentState = state;
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
-  return () => void (AppState.currentState = originalState);
 }
 
 test('a code held in view sends one request, and its card stays green', async () => {
@@ -127,11 +121,9 @@ test('the camera stops on another tab', async () => {
 test('the camera stops in the background', async () => {
   await openScanner();
 
-  const restoreAppState = setAppState('background');
-  const scanner = screen.queryByTestId('scanner');
-  restoreAppState();
+  setAppState('background');
 
-  expect(scanner).toBeNull();
+  expect(screen.queryByTestId('scanner')).toBeNull();
 });
 
 test('the camera permission is requested when Scan opens, not before', async () => {

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { Schemas } from '@/lib/api/types';
-import { formatDayAndTime, formatTime, getLocalDate } from '@/lib/dateTime';
+import { formatDayAndTime, formatRecentTime } from '@/lib/dateTime';
 
 export interface CheckInDescription {
   tone: 'success' | 'warning' | 'danger';
@@ -13,9 +13,7 @@ export const HAPTICS_BY_TONE = { success: 'success', warning: 'warning', danger:
 
 /** The time of booking's check-in, with its day unless that is today. */
 export function formatCheckInTime({ checkedInAt, timezone }: Schemas['Booking'], now: number): string {
-  if (!checkedInAt) return '';
-  const isToday = getLocalDate(checkedInAt, timezone) === getLocalDate(now, timezone);
-  return isToday ? formatTime(checkedInAt, timezone) : formatDayAndTime(checkedInAt, timezone, now);
+  return checkedInAt ? formatRecentTime(checkedInAt, timezone, now) : '';
 }
 
 /** The server's decision in the partner's words. */

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { CardSegment } from '@/components/CardSegment';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
@@ -57,12 +56,8 @@ export function OfferingSessionsScreen({ navigation, route }: ScreenProps<'Offer
       <PagedList
         key={tab}
         query={query}
-        ItemSeparatorComponent={null}
-        renderItem={(session, index, sessions) => (
-          <CardSegment isFirst={index === 0} isLast={index === sessions.length - 1}>
-            <SessionRow session={session} groupedBy="offering" />
-          </CardSegment>
-        )}
+        isSingleCard
+        renderItem={(session) => <SessionRow session={session} groupedBy="offering" />}
         skeleton={<Skeleton shapes={['row', 'row', 'row', 'row']} />}
         emptyState={
           <EmptyState

@@ -40,6 +40,14 @@ test('a weekly repeat skips an existing session and stores the typed capacity', 
   expect(sessions.map(({ capacity }) => capacity)).toEqual([12, 1200, 1200, 1200]);
 });
 
+test('a capacity can be typed on an Arabic keypad', async () => {
+  await openSessionEditor();
+
+  await typeText('Capacity', '٢٥');
+
+  expect(await screen.findByLabelText('Capacity')).toHaveDisplayValue('25');
+});
+
 test('an incomplete repeat shows each error and stores nothing', async () => {
   const { sessions } = await openSessionEditor();
 

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
-import { Skeleton } from '@/components/states/Skeleton';
+import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
 import type { ScreenProps } from '@/navigation/types';
 import { useOffering } from '@/screens/offerings/queries';
 
@@ -17,11 +15,7 @@ export function SessionEditorScreen({ route }: ScreenProps<'SessionEditor'>): Re
   if (query.data) return <ScheduleForm offering={query.data} />;
   return (
     <Screen title={t('sessions.add')} query={query}>
-      <ScrollContent>
-        <QueryContent query={query} skeleton={<Skeleton shapes={['card', 'row']} />}>
-          {() => null}
-        </QueryContent>
-      </ScrollContent>
+      <QueryPlaceholder query={query} shapes={['card', 'row']} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import { array, object, string } from 'yup';
 
-import { createCountSchema } from '@/components/form/Stepper';
 import { describeFieldError } from '@/lib/api/errorMessages';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { addDaysToLocalDate, getLocalDate } from '@/lib/dateTime';
+import { createCountSchema } from '@/lib/form/fieldSchemas';
 
 export const DEFAULT_CAPACITY = 10;
 

@@ -6,31 +6,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/overlays/ActionMenu';
-import { describeError } from '@/lib/api/errorMessages';
 import type { Schemas } from '@/lib/api/types';
-import { useServices } from '@/services/ServicesContext';
-import { showSnackbar } from '@/stores/snackbarStore';
+import { useCopyText } from '@/lib/useCopyText';
 
 export function BookingMenu({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const copyText = useCopyText(t('bookings.detail.referenceCopied'));
   const { reference, offeringId, settlementId } = booking;
-
-  const copyReference = async (): Promise<void> => {
-    try {
-      await sharing.copyText(reference);
-      showSnackbar(t('bookings.detail.referenceCopied'));
-    } catch (error) {
-      showSnackbar(describeError(error));
-    }
-  };
 
   return (
     <ActionMenu
       title={t('bookings.nameAndGuests', { name: booking.travelerFirstName, count: booking.participants })}
       actions={[
-        { icon: Copy, label: t('bookings.detail.copyReference'), description: reference, onPress: copyReference },
+        {
+          icon: Copy,
+          label: t('bookings.detail.copyReference'),
+          description: reference,
+          onPress: () => copyText(reference),
+        },
         {
           icon: Compass,
           label: t('bookings.detail.openOffering'),

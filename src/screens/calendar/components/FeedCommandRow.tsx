@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { describeError } from '@/lib/api/errorMessages';
 import { useIsOnline } from '@/stores/connectivityStore';
 
 import { useFeedCommand } from '../queries';
@@ -44,9 +42,8 @@ export function FeedCommandRow({ command }: { command: 'replace' | 'revoke' }): 
           isBusy={mutation.isPending}
           onConfirm={() => mutation.mutate(undefined, { onSuccess: closeDialog })}
           onDismiss={closeDialog}
-        >
-          {mutation.error && <Notice tone="danger" message={describeError(mutation.error)} />}
-        </ConfirmDialog>
+          error={mutation.error}
+        />
       )}
     </>
   );

@@ -11,29 +11,20 @@ import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { radii, spacing } from '@/constants/theme';
-import { describeError } from '@/lib/api/errorMessages';
 import { useColors } from '@/lib/useColors';
+import { useCopyText } from '@/lib/useCopyText';
 import { useServices } from '@/services/ServicesContext';
-import { showSnackbar } from '@/stores/snackbarStore';
 
 export function FeedLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { sharing, openUrl } = useServices();
+  const { openUrl } = useServices();
+  const copyText = useCopyText(t('calendar.feed.copied'));
   const [lacksCalendarApp, setLacksCalendarApp] = useState(false);
 
   // The webcal scheme makes a calendar app subscribe; https would import the events once.
   const subscribeToFeed = (): Promise<void> =>
     openUrl(url.replace(/^https?:/, 'webcal:')).catch(() => setLacksCalendarApp(true));
-
-  const copyUrl = async (): Promise<void> => {
-    try {
-      await sharing.copyText(url);
-      showSnackbar(t('calendar.feed.copied'));
-    } catch (error) {
-      showSnackbar(describeError(error));
-    }
-  };
 
   return (
     <Card heading={t('calendar.feed.link')}>
@@ -45,7 +36,7 @@ export function FeedLink({ url }: { url: string }): ReactElement {
       <IconRow icon={Lock} text={t('calendar.feed.privacy')} />
       <Button icon={CalendarPlus} label={t('calendar.feed.subscribe')} onPress={subscribeToFeed} />
       {lacksCalendarApp && <Notice tone="warning" message={t('calendar.feed.noCalendarApp')} />}
-      <Button variant="secondary" icon={Copy} label={t('calendar.feed.copy')} onPress={copyUrl} />
+      <Button variant="secondary" icon={Copy} label={t('calendar.feed.copy')} onPress={() => copyText(url)} />
       <Text variant="caption" color="textSecondary">
         {t('calendar.feed.instructions')}
       </Text>

@@ -1,5 +1,5 @@
 import { useField } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, useFieldMessage } from '@/components/form/Field';
@@ -29,6 +29,14 @@ export function OfferingsField({ name, offerings }: { name: string; offerings: S
     chosenLabels.length > 2
       ? t('calendar.change.someOfferings', { chosenCount: chosenLabels.length, total: options.length })
       : chosenLabels.join(', ');
+
+  // The form can open on a cached list. "All offerings" must also cover one that the refetch adds.
+  const previousOfferingsRef = useRef(offerings);
+  useEffect(() => {
+    const wasAllChosen = previousOfferingsRef.current.every(({ id }) => ids.includes(id));
+    previousOfferingsRef.current = offerings;
+    if (wasAllChosen && !isAllChosen) void setValue(offerings.map(({ id }) => id));
+  }, [ids, isAllChosen, offerings, setValue]);
 
   const toggleOption = (value: string): void => {
     if (value !== ALL_VALUE) void setValue(toggleItem(ids, value));

@@ -8,22 +8,16 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
-import { useServices } from '@/services/ServicesContext';
+import { useCopyText } from '@/lib/useCopyText';
 import { setComposerText, useChatStore } from '@/stores/chatStore';
-import { showSnackbar } from '@/stores/snackbarStore';
 
 import { ThreadFooter } from './ThreadFooter';
 
 /** Takes the composer's place: why the thread closed, and any text that had been typed by then. */
 export function ClosedThreadFooter({ thread }: { thread: Schemas['ChatThread'] }): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const copyText = useCopyText(t('chats.thread.copied'));
   const unsentText = useChatStore((state) => state.composerTexts[thread.id]?.trim() ?? '');
-
-  const copyUnsentText = async (): Promise<void> => {
-    await sharing.copyText(unsentText);
-    showSnackbar(t('chats.thread.copied'));
-  };
 
   return (
     <ThreadFooter>
@@ -35,7 +29,7 @@ export function ClosedThreadFooter({ thread }: { thread: Schemas['ChatThread'] }
               {t('chats.thread.unsentText')}
             </Text>
             <Button variant="link" label={t('chats.thread.discard')} onPress={() => setComposerText(thread.id, '')} />
-            <Button variant="link" label={t('chats.thread.copy')} onPress={() => void copyUnsentText()} />
+            <Button variant="link" label={t('chats.thread.copy')} onPress={() => copyText(unsentText)} />
           </View>
           <ScrollView style={styles.unsentText}>
             <Text selectable>{unsentText}</Text>

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { QueryContent } from '@/components/states/QueryContent';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
+import { listPagedItems } from '@/lib/query/cachedItems';
 import type { PagedQuery } from '@/lib/query/pagination';
 import { removeOutgoingMessage, useChatStore } from '@/stores/chatStore';
 
@@ -33,7 +34,7 @@ export function Conversation({ thread, messagesQuery }: Props): ReactElement {
   const { sendText, resendMessage } = useSendMessage(thread.id);
   const fullOutbox = useChatStore((state) => state.outbox);
   const outbox = useMemo(() => fullOutbox.filter(({ threadId }) => threadId === thread.id), [fullOutbox, thread.id]);
-  const messages = useMemo(() => messagesQuery.data?.pages.flatMap((page) => page.items) ?? [], [messagesQuery.data]);
+  const messages = useMemo(() => listPagedItems(messagesQuery.data), [messagesQuery.data]);
   const entries = useMemo(() => buildTimeline(messages, outbox, thread.timezone), [messages, outbox, thread.timezone]);
   const emptyState = thread.closedAt ? 'closedEmpty' : 'empty';
 

@@ -1,11 +1,9 @@
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormError } from '@/components/form/FormError';
 import { TextField } from '@/components/form/TextField';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { FormDialog } from '@/components/overlays/FormDialog';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
 import { createTextSchema } from '@/lib/form/fieldSchemas';
@@ -41,28 +39,25 @@ export function SavedReplyDialog({ reply, onDismiss }: Props): ReactElement {
   });
 
   return (
-    <FormikProvider value={form}>
-      <ConfirmDialog
-        title={t(reply.title === '' ? 'chats.savedReplies.add' : 'chats.savedReplies.editTitle')}
-        confirmLabel={t('common.save')}
-        isBusy={form.isSubmitting}
-        onConfirm={form.submitForm}
-        onDismiss={onDismiss}
-      >
-        <TextField
-          name="title"
-          label={t('chats.savedReplies.titleLabel')}
-          placeholder={t('chats.savedReplies.titlePlaceholder')}
-          counterLimit={limits.SavedReplyInput.title.maxLength}
-        />
-        <TextField
-          name="text"
-          label={t('chats.savedReplies.textLabel')}
-          placeholder={t('chats.savedReplies.textPlaceholder')}
-          multiline
-        />
-        <FormError />
-      </ConfirmDialog>
-    </FormikProvider>
+    <FormDialog
+      form={form}
+      title={t(reply.title === '' ? 'chats.savedReplies.add' : 'chats.savedReplies.editTitle')}
+      confirmLabel={t('common.save')}
+
+      onDismiss={onDismiss}
+    >
+      <TextField
+        name="title"
+        label={t('chats.savedReplies.titleLabel')}
+        placeholder={t('chats.savedReplies.titlePlaceholder')}
+        counterLimit={limits.SavedReplyInput.title.maxLength}
+      />
+      <TextField
+        name="text"
+        label={t('chats.savedReplies.textLabel')}
+        placeholder={t('chats.savedReplies.textPlaceholder')}
+        multiline
+      />
+    </FormDialog>
   );
 }

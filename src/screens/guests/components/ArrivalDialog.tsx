@@ -6,11 +6,12 @@ import { object } from 'yup';
 
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/form/FormError';
-import { createCountSchema, Stepper } from '@/components/form/Stepper';
+import { Stepper } from '@/components/form/Stepper';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Text } from '@/components/Text';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
+import { createCountSchema } from '@/lib/form/fieldSchemas';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { useNow } from '@/lib/useNow';
 import { useUpdateBooking } from '@/screens/bookings/queries';

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormError } from '@/components/form/FormError';
-import { createCountSchema, Stepper } from '@/components/form/Stepper';
-import { Notice } from '@/components/Notice';
+import { Stepper } from '@/components/form/Stepper';
+import { TextField } from '@/components/form/TextField';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { TextPromptDialog } from '@/components/overlays/TextPromptDialog';
-import { describeError } from '@/lib/api/errorMessages';
+import { FormDialog } from '@/components/overlays/FormDialog';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
+import { createCountSchema, createTextSchema } from '@/lib/form/fieldSchemas';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { MessageAllDialog } from '@/screens/chats/components/MessageAllDialog';
 
@@ -47,57 +45,46 @@ function CapacityDialog({ session, onDismiss }: DialogProps): ReactElement {
     onSubmit: ({ capacity }) => updateCapacity.mutateAsync(capacity).then(onDismiss),
   });
   return (
-    <FormikProvider value={form}>
-      <ConfirmDialog
-        title={t('guests.capacity.action')}
-        message={t('guests.capacity.current', { booked: session.bookedCount, count: session.capacity })}
-        confirmLabel={t('common.save')}
-        isBusy={form.isSubmitting}
-        onConfirm={form.submitForm}
-        onDismiss={onDismiss}
-      >
-        <Stepper name="capacity" label={t('guests.capacity.field')} limits={limits.SessionPatch.capacity} />
-        <FormError />
-      </ConfirmDialog>
-    </FormikProvider>
+    <FormDialog
+      form={form}
+      title={t('guests.capacity.action')}
+      message={t('guests.capacity.current', { booked: session.bookedCount, count: session.capacity })}
+      confirmLabel={t('common.save')}
+
+      onDismiss={onDismiss}
+    >
+      <Stepper name="capacity" label={t('guests.capacity.field')} limits={limits.SessionPatch.capacity} />
+    </FormDialog>
   );
 }
 
+/** One dialog with or without bookings: their number can change while it is open, and iOS cannot swap modals. */
 function CancelDialog({ session, onDismiss }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const cancelSession = useCancelSession(session.id);
+  const form = useApiForm({
+    initialValues: { message: '' },
+    validationSchema: object({ message: createTextSchema(limits.CancellationInput.message) }),
+    onSubmit: ({ message }) => cancelSession.mutateAsync(message.trim()).then(onDismiss),
+  });
+  const hasBookings = session.activeBookingCount > 0;
   const consequence = t('guests.cancel.consequence', {
     bookings: t('common.bookingCount', { count: session.activeBookingCount }),
     guests: t('common.guestCount', { count: session.bookedCount }),
   });
-  const dialogProps = {
-    title: t('guests.cancel.title'),
-    confirmLabel: t('guests.cancel.action'),
-    dismissLabel: t('guests.cancel.keep'),
-    isDestructive: true,
-    onDismiss,
-  };
 
-  if (session.activeBookingCount === 0) {
-    return (
-      <ConfirmDialog
-        {...dialogProps}
-        message={t('guests.cancel.noBookings')}
-        isBusy={cancelSession.isPending}
-        onConfirm={() => cancelSession.mutate('', { onSuccess: onDismiss })}
-      >
-        {cancelSession.error && <Notice tone="danger" message={describeError(cancelSession.error)} />}
-      </ConfirmDialog>
-    );
-  }
   return (
-    <TextPromptDialog
-      {...dialogProps}
-      message={consequence}
-      fieldLabel={t('guests.cancel.message')}
-      limits={limits.CancellationInput.message}
-      onSubmit={cancelSession.mutateAsync}
-    />
+    <FormDialog
+      form={form}
+      title={t('guests.cancel.title')}
+      message={hasBookings ? consequence : t('guests.cancel.noBookings')}
+      confirmLabel={t('guests.cancel.action')}
+      dismissLabel={t('guests.cancel.keep')}
+      isDestructive
+      onDismiss={onDismiss}
+    >
+      {(hasBookings || form.dirty) && <TextField name="message" label={t('guests.cancel.message')} multiline />}
+    </FormDialog>
   );
 }
 
@@ -115,8 +102,7 @@ function DeleteDialog({ session, onDismiss }: DialogProps): ReactElement {
       isBusy={deleteSession.isPending}
       onConfirm={() => deleteSession.mutate(undefined, { onSuccess: () => navigation.goBack() })}
       onDismiss={onDismiss}
-    >
-      {deleteSession.error && <Notice tone="danger" message={describeError(deleteSession.error)} />}
-    </ConfirmDialog>
+      error={deleteSession.error}
+    />
   );
 }

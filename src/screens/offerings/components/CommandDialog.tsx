@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { hasErrorCode } from '@/lib/api/ApiError';
-import { describeError } from '@/lib/api/errorMessages';
 import type { Schemas } from '@/lib/api/types';
 
 import { getOfferingTitle } from '../formatting';
@@ -66,8 +64,7 @@ export function CommandDialog({ offering, command, onDismiss }: Props): ReactEle
       isBusy={mutation.isPending}
       onConfirm={sendCommand}
       onDismiss={onDismiss}
-    >
-      {mutation.error && <Notice tone="danger" message={describeError(mutation.error)} />}
-    </ConfirmDialog>
+      error={mutation.error}
+    />
   );
 }

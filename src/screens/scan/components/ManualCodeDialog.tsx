@@ -1,10 +1,9 @@
-import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { TextField } from '@/components/form/TextField';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { FormDialog } from '@/components/overlays/FormDialog';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { useIsOnline } from '@/stores/connectivityStore';
 
@@ -27,28 +26,26 @@ export function ManualCodeDialog({ initialCode, onSubmit, onDismiss }: Props): R
   });
 
   return (
-    <FormikProvider value={form}>
-      <ConfirmDialog
-        title={t('scan.manual.title')}
-        message={t('scan.manual.message')}
-        confirmLabel={t('scan.manual.submit')}
-        isBusy={form.isSubmitting}
-        onConfirm={form.submitForm}
-        onDismiss={onDismiss}
-      >
-        <TextField
-          name="code"
-          label={t('scan.manual.field')}
-          hint={isOnline ? undefined : t('scan.offline.title')}
-          autoFocus
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          keyboardType="ascii-capable"
-          returnKeyType="go"
-          onSubmitEditing={() => isOnline && void form.submitForm()}
-        />
-      </ConfirmDialog>
-    </FormikProvider>
+    <FormDialog
+      form={form}
+      title={t('scan.manual.title')}
+      message={t('scan.manual.message')}
+      confirmLabel={t('scan.manual.submit')}
+
+      onDismiss={onDismiss}
+    >
+      <TextField
+        name="code"
+        label={t('scan.manual.field')}
+        hint={isOnline ? undefined : t('scan.offline.title')}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        returnKeyType="go"
+        onSubmitEditing={() => isOnline && void form.submitForm()}
+      />
+    </FormDialog>
   );
 }
