@@ -45,7 +45,7 @@ export function useClosedDrafts<Item>(select: (drafts: Draft[]) => Item[]): Item
 }
 
 /** The drafts with changes that the server does not have yet, newest first. */
-export function useDrafts(): Draft[] {
+export function useWaitingDrafts(): Draft[] {
   return useClosedDrafts((drafts) => drafts.filter(isWaitingDraft));
 }
 

@@ -42,12 +42,12 @@ export function OptionPicker({
     isSearchable ? moveToFront(options, ({ value }) => selectedValues.includes(value)) : options,
   );
   const matches = useMemo(() => searchOptions(orderedOptions, searchText), [orderedOptions, searchText]);
-  const customOption = { value: searchText, label: t('editor.picker.useText', { text: searchText }) };
+  const customOption = { value: searchText, label: t('common.picker.useText', { text: searchText }) };
 
   return (
     <FullScreenModal
       title={title}
-      searchInput={isSearchable && <SearchInput placeholder={t('editor.picker.search')} onSearch={setSearchText} />}
+      searchInput={isSearchable && <SearchInput placeholder={t('common.picker.search')} onSearch={setSearchText} />}
       footer={isMultiple && <Button label={t('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
@@ -69,8 +69,8 @@ export function OptionPicker({
         ListEmptyComponent={
           <EmptyState
             illustration="search"
-            title={t('editor.picker.emptyTitle')}
-            message={t('editor.picker.emptyMessage')}
+            title={t('common.picker.emptyTitle')}
+            message={t('common.picker.emptyMessage')}
           />
         }
       />

@@ -44,7 +44,7 @@ export function Stepper({ name, label, hint, limits: { minimum, maximum } }: Pro
         <View style={styles.controls}>
           <IconButton
             icon={Minus}
-            label={t('sessions.stepper.decrease', { label })}
+            label={t('common.stepper.decrease', { label })}
             isDisabled={value <= minimum}
             onPress={() => addToValue(-1)}
           />
@@ -64,7 +64,7 @@ export function Stepper({ name, label, hint, limits: { minimum, maximum } }: Pro
           />
           <IconButton
             icon={Plus}
-            label={t('sessions.stepper.increase', { label })}
+            label={t('common.stepper.increase', { label })}
             isDisabled={value >= maximum}
             onPress={() => addToValue(1)}
           />

@@ -31,7 +31,7 @@ export function PhotoViewer({ uris, initialIndex, onDismiss }: Props): ReactElem
   const listRef = useRef<FlatList<string>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const formatPosition = (index: number): string =>
-    t('editor.photos.position', { number: index + 1, total: uris.length });
+    t('common.photoViewer.position', { number: index + 1, total: uris.length });
   const showPhoto = (index: number): void => listRef.current?.scrollToIndex({ index, animated: isAnimated });
 
   return (
@@ -39,7 +39,7 @@ export function PhotoViewer({ uris, initialIndex, onDismiss }: Props): ReactElem
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isAnimated ? 'fade' : 'none'}
-      aria-label={t('editor.photos.title')}
+      aria-label={t('common.photoViewer.title')}
       onRequestClose={onDismiss}
     >
       <StatusBar style="light" />
@@ -75,7 +75,7 @@ export function PhotoViewer({ uris, initialIndex, onDismiss }: Props): ReactElem
           <IconButton
             variant="overlay"
             icon={ChevronLeft}
-            label={t('editor.photos.previous')}
+            label={t('common.photoViewer.previous')}
             isDisabled={currentIndex <= 0}
             onPress={() => showPhoto(currentIndex - 1)}
           />
@@ -85,7 +85,7 @@ export function PhotoViewer({ uris, initialIndex, onDismiss }: Props): ReactElem
           <IconButton
             variant="overlay"
             icon={ChevronRight}
-            label={t('editor.photos.next')}
+            label={t('common.photoViewer.next')}
             isDisabled={currentIndex >= uris.length - 1}
             onPress={() => showPhoto(currentIndex + 1)}
           />

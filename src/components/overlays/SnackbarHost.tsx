@@ -17,7 +17,7 @@ export function SnackbarHost(): ReactElement | null {
 
   if (!message) return null;
   const retryAction = onRetry && { label: t('common.retry'), onPress: onRetry };
-  const undoAction = onUndo && { label: t('scan.undo'), onPress: onUndo };
+  const undoAction = onUndo && { label: t('common.undo'), onPress: onUndo };
   return (
     <Snackbar
       key={id}

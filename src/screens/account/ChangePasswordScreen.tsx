@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { NewPasswordField } from '@/components/form/NewPasswordField';
 import { PasswordField } from '@/components/form/PasswordField';
 import { Notice } from '@/components/Notice';
 import { useApiForm } from '@/lib/form/useApiForm';
-import { NewPasswordField } from '@/screens/auth/components/NewPasswordField';
 import { mapCredentialError } from '@/screens/auth/formSchema';
 
 import { EditScreen } from './components/EditScreen';

@@ -4,13 +4,13 @@ import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/form/FormError';
+import { NewPasswordField } from '@/components/form/NewPasswordField';
 import { Text } from '@/components/Text';
 import { useApiForm } from '@/lib/form/useApiForm';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AuthLayout } from './components/AuthLayout';
 import { EmailField } from './components/EmailField';
-import { NewPasswordField } from './components/NewPasswordField';
 import { credentialsSchema, mapCredentialError } from './formSchema';
 import { signUp } from './queries';
 

@@ -9,6 +9,7 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { SessionRow } from '@/components/records/SessionRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton } from '@/components/states/Skeleton';
@@ -16,7 +17,6 @@ import { spacing } from '@/constants/theme';
 import { formatLocalDate } from '@/lib/dateTime';
 import { useToday } from '@/lib/useToday';
 import type { ScreenProps } from '@/navigation/types';
-import { SessionRow } from '@/screens/sessions/components/SessionRow';
 
 import { MonthCard } from './components/MonthCard';
 import { useCalendar, useDaySessions } from './queries';

@@ -9,12 +9,12 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { ThreadRow } from '@/components/records/ThreadRow';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton } from '@/components/states/Skeleton';
 import { spacing } from '@/constants/theme';
 
-import { ThreadRow } from './components/ThreadRow';
 import { useThreads, type ThreadFilter } from './queries';
 
 const FILTERS: ThreadFilter[] = ['all', 'unread'];

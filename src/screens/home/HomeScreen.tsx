@@ -6,9 +6,9 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { QueryContent } from '@/components/states/QueryContent';
 import { Skeleton } from '@/components/states/Skeleton';
 import { formatLocalDate, getLocalDate } from '@/lib/dateTime';
-import { NotificationHint } from '@/lib/notifications/NotificationHint';
 import { useNow } from '@/lib/useNow';
 import { useProfile } from '@/screens/account/queries';
+import { NotificationHint } from '@/screens/home/components/NotificationHint';
 
 import { AccountButton } from './components/AccountButton';
 import { AttendancePrompts } from './components/AttendancePrompts';

@@ -16,7 +16,7 @@ import { spacing } from '@/constants/theme';
 import { listPagedItems } from '@/lib/query/cachedItems';
 import type { TabParamList } from '@/navigation/types';
 import { WaitingDraftCard } from '@/screens/offeringEditor/components/WaitingDraftCard';
-import { useDrafts } from '@/stores/draftStore';
+import { useWaitingDrafts } from '@/stores/draftStore';
 
 import { OfferingCard } from './components/OfferingCard';
 import { useOfferings } from './queries';
@@ -25,7 +25,7 @@ import { addLocalDraftCount, chooseDefaultTab, STATUS_TABS } from './statusTabs'
 export function OfferingsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Offerings'>): ReactElement {
   const { t } = useTranslation();
   const rootNavigation = useNavigation();
-  const drafts = useDrafts();
+  const drafts = useWaitingDrafts();
   // Every page carries all four counts. Reading them from one list keeps them steady while another tab loads.
   const serverCounts = useOfferings('published').data?.pages[0]?.counts;
   const counts = addLocalDraftCount(serverCounts, drafts.filter((draft) => draft.version === 0).length);

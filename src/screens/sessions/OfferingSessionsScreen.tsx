@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { SessionRow } from '@/components/records/SessionRow';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton } from '@/components/states/Skeleton';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { getOfferingTitle } from '@/screens/offerings/formatting';
 import { useOffering } from '@/screens/offerings/queries';
 
-import { SessionRow } from './components/SessionRow';
 import { useOfferingSessions } from './queries';
 
 const TABS = ['upcoming', 'past'] as const;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { IconRow } from '@/components/IconRow';
+import { BookingStatePill } from '@/components/records/BookingStatePill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { bookingStatusTones } from '@/constants/statusTones';
@@ -18,7 +19,6 @@ import { useColors } from '@/lib/useColors';
 import { useNow } from '@/lib/useNow';
 
 import { AnswerButtons } from './AnswerButtons';
-import { BookingStatePill } from './BookingStatePill';
 import { CompleteButton } from './CompleteButton';
 
 export const BookingCard = memo(function BookingCard({ booking }: { booking: Schemas['Booking'] }): ReactElement {

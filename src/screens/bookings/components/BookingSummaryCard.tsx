@@ -10,6 +10,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconRow } from '@/components/IconRow';
+import { BookingStatusPill } from '@/components/records/BookingStatusPill';
 import { RowCard } from '@/components/RowCard';
 import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
@@ -18,8 +19,6 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { appendTimezone, formatDay, formatTimeRange } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
-
-import { BookingStatusPill } from './BookingStatusPill';
 
 const COLLAPSED_NAME_COUNT = 8;
 

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { DateRangeFields } from '@/components/form/DateRangeFields';
 import { OptionRow } from '@/components/form/OptionRow';
 import { Stepper } from '@/components/form/Stepper';
 import { TextField } from '@/components/form/TextField';
 import { limits } from '@/lib/api/limits.gen';
 import type { Schemas } from '@/lib/api/types';
-import { DateRangeFields } from '@/screens/sessions/components/DateRangeFields';
 
 import { CHANGE_ACTIONS, type ChangeValues } from '../sessionChange';
 import { OfferingsField } from './OfferingsField';

@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { Form } from '@/components/form/Form';
 import { FormError } from '@/components/form/FormError';
+import { PreviewCard } from '@/components/form/PreviewCard';
 import { Screen } from '@/components/layout/Screen';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
 import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { useToday } from '@/lib/useToday';
-import { PreviewCard } from '@/screens/sessions/components/PreviewCard';
 import { useCloseWhenApplied } from '@/screens/sessions/useCloseWhenApplied';
 
 import { useApplyChange, useChangePreview } from '../queries';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Notice } from '@/components/Notice';
+import { SessionRows } from '@/components/records/SessionRows';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
-import { SessionRows } from '@/screens/sessions/components/SessionRows';
 
 import { describeConsequence } from '../sessionChange';
 

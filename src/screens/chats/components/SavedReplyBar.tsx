@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipBar } from '@/components/Chip';
 import { spacing } from '@/constants/theme';
+import { appendReply } from '@/screens/chats/appendReply';
 import { setComposerText, useChatStore } from '@/stores/chatStore';
 
-import { appendReply } from '../formatting';
 import { useSavedReplies } from '../savedReplyQueries';
 import { SavedReplyChips } from './SavedReplyChips';
 

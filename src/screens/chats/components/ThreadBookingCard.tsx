@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { BookingStatusPill } from '@/components/records/BookingStatusPill';
 import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
 import { Touchable } from '@/components/Touchable';
@@ -11,7 +12,6 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatDayAndTime } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
-import { BookingStatusPill } from '@/screens/bookings/components/BookingStatusPill';
 
 export function ThreadBookingCard({ thread }: { thread: Schemas['ChatThread'] }): ReactElement {
   const { t } = useTranslation();

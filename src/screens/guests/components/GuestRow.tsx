@@ -9,11 +9,11 @@ import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
+import { BookingStatePill } from '@/components/records/BookingStatePill';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatTime } from '@/lib/dateTime';
-import { BookingStatePill } from '@/screens/bookings/components/BookingStatePill';
 import { useAcceptBooking } from '@/screens/bookings/queries';
 
 import { getGuestSection } from '../guestList';

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
+import { SessionRow } from '@/components/records/SessionRow';
 import { RowCard } from '@/components/RowCard';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SessionRow } from '@/screens/sessions/components/SessionRow';
 
 import type { TodaySummary } from '../todaySummary';
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ThreadRow } from '@/components/records/ThreadRow';
 import { RowCard } from '@/components/RowCard';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Schemas } from '@/lib/api/types';
-import { ThreadRow } from '@/screens/chats/components/ThreadRow';
 
 export function UnreadChatSection({ threads }: { threads: Schemas['ChatThread'][] }): ReactElement | null {
   const { t } = useTranslation();

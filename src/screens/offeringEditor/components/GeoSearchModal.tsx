@@ -35,7 +35,7 @@ export function GeoSearchModal({ pin, onSelect, onDismiss }: Props): ReactElemen
   const renderResults = ({ items }: Schemas['GeoSearchResultList']): ReactNode => {
     if (items.length === 0) {
       const message = t('editor.place.emptyMessage');
-      return <EmptyState illustration="search" title={t('editor.picker.emptyTitle')} message={message} />;
+      return <EmptyState illustration="search" title={t('common.picker.emptyTitle')} message={message} />;
     }
     return items.map((result) => (
       <ListRow

@@ -22,7 +22,7 @@ export function PhotoActionSheet({ photos, index, onChange, onDismiss }: Props):
   const moveTo = (targetIndex: number): void => onChange(movePhoto(photos, index, targetIndex));
   return (
     <ActionSheet
-      title={t('editor.photos.position', { number: index + 1, total: photos.length })}
+      title={t('common.photoViewer.position', { number: index + 1, total: photos.length })}
       onDismiss={onDismiss}
       actions={[
         index > 0 && { icon: Star, label: t('editor.photos.makeCover'), onPress: () => moveTo(0) },

@@ -8,13 +8,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
+import { SessionRows } from '@/components/records/SessionRows';
 import { SectionHeader } from '@/components/SectionHeader';
 import { QueryContent } from '@/components/states/QueryContent';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { Schemas } from '@/lib/api/types';
 import { listPagedItems } from '@/lib/query/cachedItems';
 import { useToday } from '@/lib/useToday';
-import { SessionRows } from '@/screens/sessions/components/SessionRows';
 import { useOfferingSessions } from '@/screens/sessions/queries';
 
 const LISTED_SESSION_COUNT = 3;

@@ -69,7 +69,7 @@ export function TicketDetails({
           <Button
             variant="secondary"
             icon={Undo2}
-            label={t('scan.undo')}
+            label={t('common.undo')}
             isCompact
             style={styles.action}
             isBusy={undoCheckIn.isPending}

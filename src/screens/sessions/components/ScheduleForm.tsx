@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/form/DateField';
+import { DateRangeFields } from '@/components/form/DateRangeFields';
 import { Form } from '@/components/form/Form';
 import { FormError } from '@/components/form/FormError';
+import { PreviewCard } from '@/components/form/PreviewCard';
 import { Stepper } from '@/components/form/Stepper';
 import { Screen } from '@/components/layout/Screen';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
@@ -28,8 +30,6 @@ import {
   scheduleSchema,
 } from '../schedule';
 import { useCloseWhenApplied } from '../useCloseWhenApplied';
-import { DateRangeFields } from './DateRangeFields';
-import { PreviewCard } from './PreviewCard';
 import { SchedulePreview } from './SchedulePreview';
 import { StartTimesField } from './StartTimesField';
 import { WeekdaysField } from './WeekdaysField';

@@ -13,7 +13,7 @@ import type { Schemas } from '@/lib/api/types';
 import { appendTimezone, formatDay, formatTime, formatTimeRange } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
 
-import { describeSessionState } from '../sessionState';
+import { describeSessionState } from './sessionState';
 
 interface Props {
   session: Schemas['Session'];

@@ -11,10 +11,15 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
-import { formatDay } from '@/lib/dateTime';
+import { formatDay, formatTime, isToday } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
 
-import { formatLastMessageTime } from '../formatting';
+/** The time of a message from today, and otherwise its day. */
+function formatLastMessageTime({ lastMessageAt, timezone }: Schemas['ChatThread'], now: number): string {
+  return isToday(lastMessageAt, timezone, now)
+    ? formatTime(lastMessageAt, timezone)
+    : formatDay(lastMessageAt, timezone, now);
+}
 
 /** A row of a flush Card that opens the thread. */
 export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Schemas['ChatThread'] }): ReactElement {
