@@ -39,6 +39,7 @@ export async function createStepClient(apiUrl: string, credentials: Schemas['Cre
 
   const normalizeValue = (key: string, value: unknown): unknown => {
     if (value !== null && OPAQUE_KEYS.includes(key)) return typeof value;
+    if (key === 'allowedActions') return [...(value as string[])].sort();
     if (typeof value !== 'string') return value;
     if (UUID_PATTERN.test(value)) return Object.keys(records).find((name) => records[name] === value) ?? 'uuid';
     if (!INSTANT_PATTERN.test(value)) return value;

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, STATUS_CODES } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import express, { type NextFunction, type Request, type Response } from 'express';
@@ -43,7 +43,7 @@ export async function startFakeServer(initialState: Partial<FakeState> = {}) {
     response
       .status(status)
       .type('application/problem+json')
-      .json({ title: code, status, code, detail: message, errors });
+      .json({ title: STATUS_CODES[status], status, code, detail: message, errors });
   });
 
   const httpServer = createServer(app).listen(0, '127.0.0.1');

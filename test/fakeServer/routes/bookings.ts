@@ -16,12 +16,20 @@ const TAB_STATUSES: Record<string, Schemas['BookingStatus'][]> = {
 
 const EQUALITY_FILTERS = ['status', 'offeringId', 'sessionId', 'settlementId', 'currency'] as const;
 
+/** The form in which every route but lists and check-ins returns a booking. The fake records no later events. */
+export function addActivity(booking: Schemas['Booking']): Schemas['Booking'] {
+  return {
+    activity: [{ type: 'created', actor: 'traveler', checkInMethod: null, createdAt: booking.createdAt }],
+    ...booking,
+  };
+}
+
 export function createBookingRoutes(state: FakeState) {
   const applyAction = (id: string, action: Schemas['BookingAction'], changes: Partial<Schemas['Booking']>) => {
     const booking = findById(state.bookings, id);
-    if (booking.status === changes.status) return booking;
+    if (booking.status === changes.status) return addActivity(booking);
     if (!booking.allowedActions.includes(action)) throw new ProblemError(409, 'invalid_transition');
-    return Object.assign(booking, { allowedActions: [] }, changes);
+    return addActivity(Object.assign(booking, { allowedActions: [] }, changes));
   };
 
   return Router()
@@ -40,18 +48,14 @@ export function createBookingRoutes(state: FakeState) {
       );
       response.json(createPage(bookings, request));
     })
-    .get('/bookings/:id', ({ params }, response) => {
-      const booking = findById(state.bookings, params.id);
-      const activity = [{ type: 'created', actor: 'traveler', checkInMethod: null, createdAt: booking.createdAt }];
-      response.json({ activity, ...booking });
-    })
+    .get('/bookings/:id', ({ params }, response) => response.json(addActivity(findById(state.bookings, params.id))))
     .patch('/bookings/:id', ({ params, body }, response) => {
       const booking = findById(state.bookings, params.id);
       const previousArrivedCount = booking.arrivedCount ?? 0;
       Object.assign(booking, body);
       const session = state.sessions.find(({ id }) => id === booking.sessionId);
       if (session) session.arrivedGuestCount += (booking.arrivedCount ?? 0) - previousArrivedCount;
-      response.json(booking);
+      response.json(addActivity(booking));
     })
     .post('/bookings/:id/cancel', ({ params }, response) =>
       response.json(applyAction(params.id, 'cancel', { status: 'cancelled_by_partner' })),

@@ -4,6 +4,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { findById, ProblemError } from '../problem';
 import type { FakeState } from '../state';
+import { addActivity } from './bookings';
 
 type Booking = Schemas['Booking'];
 
@@ -60,10 +61,11 @@ export function createCheckInRoutes(state: FakeState) {
     )
     .post('/bookings/:id/undo-check-in', ({ params }, response) => {
       const booking = findById(state.bookings, params.id);
-      if (booking.status !== 'confirmed') throw new ProblemError(409, 'invalid_transition');
-      response.json(
-        Object.assign(booking, { checkedInAt: null, arrivedCount: null, allowedActions: ['cancel', 'check_in'] }),
-      );
+      if (booking.checkedInAt) {
+        if (booking.status !== 'confirmed') throw new ProblemError(409, 'invalid_transition');
+        Object.assign(booking, { checkedInAt: null, arrivedCount: null, allowedActions: ['cancel', 'check_in'] });
+      }
+      response.json(addActivity(booking));
     })
     .post('/sessions/:id/accept-bookings', ({ body }, response) =>
       response.json(updateBookings(body.bookingIds, 'accept', { status: 'confirmed', allowedActions: ['cancel'] })),

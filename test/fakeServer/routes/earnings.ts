@@ -33,10 +33,10 @@ export function sumBookings(
 }
 
 function sumByOffering(bookings: Booking[], month: string): Schemas['OfferingTotal'][] {
-  const titles = new Map(bookings.map((booking) => [booking.offeringId, booking.offeringTitle]));
-  return [...titles].flatMap(([offeringId, title]) => {
+  const bookingsByOfferingId = new Map(bookings.map((booking) => [booking.offeringId, booking]));
+  return [...bookingsByOfferingId].flatMap(([offeringId, { offeringTitle: title, thumbnailUrl }]) => {
     const group = bookings.filter((booking) => booking.offeringId === offeringId);
-    return sumBookings(group, month, 'completed').map((total) => ({ ...total, offeringId, title, thumbnailUrl: null }));
+    return sumBookings(group, month, 'completed').map((total) => ({ ...total, offeringId, title, thumbnailUrl }));
   });
 }
 

@@ -25,7 +25,8 @@ export function createOfferingRoutes(state: FakeState) {
     if (offering.status !== status && !offering.allowedActions.includes(action)) {
       throw new ProblemError(409, 'invalid_transition');
     }
-    return Object.assign(offering, { status, allowedActions: OFFERING_ACTIONS[status] });
+    const hasBookableSession = status === 'published' && offering.nextSessionStartsAt !== null;
+    return Object.assign(offering, { status, hasBookableSession, allowedActions: OFFERING_ACTIONS[status] });
   };
 
   const listUnmetRequirements = (offering: Offering): Schemas['FieldError'][] => {
@@ -79,9 +80,11 @@ export function createOfferingRoutes(state: FakeState) {
       response.json(changeStatus(findById(state.offerings, params.id), 'archive', 'archived'));
     })
     .post('/offerings/:id/duplicate', ({ params }, response) => {
+      const source = findById(state.offerings, params.id);
       const copy: Offering = {
-        ...findById(state.offerings, params.id),
+        ...source,
         id: randomUUID(),
+        photoDetails: source.photoDetails.map((photo) => ({ ...photo, id: randomUUID() })),
         status: 'draft',
         version: 1,
         nextSessionStartsAt: null,

@@ -56,8 +56,9 @@ export function createSessionRoutes(state: FakeState) {
     .post('/offerings/:id/sessions', ({ params, body }, response) => {
       const offering = findById(state.offerings, params.id);
       const { id: offeringId, title: offeringTitle, timezone } = offering;
+      const thumbnailUrl = offering.photoDetails[0]?.thumbnailUrl ?? null;
       const items = planSessions(offering, body).startInstants.map((startsAt) =>
-        createSessionFixture({ offeringId, offeringTitle, timezone, startsAt, capacity: body.capacity }),
+        createSessionFixture({ offeringId, offeringTitle, thumbnailUrl, timezone, startsAt, capacity: body.capacity }),
       );
       state.sessions.push(...items);
       offering.nextSessionStartsAt ??= items[0]?.startsAt ?? null;
