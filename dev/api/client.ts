@@ -13,7 +13,7 @@ type Operation<M extends Method> = <R extends Route<M>>(
 /** A Node client for the routes of server/openapi.yaml: `client.get('/bookings/{id}', { path: { id } })`. */
 export type ApiClient = { [M in Method]: Operation<M> };
 
-export interface Authentication {
+interface Authentication {
   getHeaders: () => Record<string, string>;
   /** Called after a 401, before the only retry. */
   refresh?: () => Promise<void>;

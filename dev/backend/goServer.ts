@@ -9,7 +9,7 @@ import { DATA_DIRECTORY, LOOPBACK_ADDRESS, REDIS_URL, ROOT_DIRECTORY } from './s
 
 const BINARY_PATH = path.join(DATA_DIRECTORY, process.platform === 'win32' ? 'server.exe' : 'server');
 
-export interface GoServerOptions {
+interface GoServerOptions {
   databaseUrl: string;
   port: number;
   smtpPort: number;

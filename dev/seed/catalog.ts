@@ -17,7 +17,7 @@ export function getPhotoPath(name: PhotoName): string {
   return path.join(__dirname, 'photos', `${name}.jpg`);
 }
 
-export interface CatalogEntry {
+interface CatalogEntry {
   input: Schemas['OfferingInput'];
   photos: PhotoName[];
   capacity: number;

@@ -6,7 +6,7 @@ import { memoize } from './memoize';
 import { formatTimezone, resolveTimezone } from './timezone';
 
 /** An RFC 3339 string or epoch milliseconds. A local date (`2027-06-15`) is always a separate, zoneless string. */
-export type Instant = string | number;
+type Instant = string | number;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;

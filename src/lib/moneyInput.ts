@@ -3,9 +3,9 @@ import { convertMinorToDecimal, formatMoney, getCurrencyExponent } from './money
 import { normalizeNumberText } from './numberText';
 
 /** `ambiguous`: a separator may mark decimals or thousands. `too_precise`: the currency has fewer decimals. */
-export type MoneyInputError = 'invalid' | 'ambiguous' | 'too_precise';
+type MoneyInputError = 'invalid' | 'ambiguous' | 'too_precise';
 
-export type ParsedMoney = { amountMinor: number; error?: never } | { amountMinor?: never; error: MoneyInputError };
+type ParsedMoney = { amountMinor: number; error?: never } | { amountMinor?: never; error: MoneyInputError };
 
 /** Plain digits, or digits grouped in threes (or twos, as in India) by one kind of separator. */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([., '’])(\d{2,3}\2)*\d{3})$/;

@@ -14,7 +14,7 @@ interface SignedInState {
 /** `expired` is a forced sign-out, which keeps the account's drafts. */
 export type SignOutReason = 'requested' | 'deletionRequested' | 'expired';
 
-export type AuthState = { status: 'loading' } | { status: 'signedOut'; reason?: SignOutReason } | SignedInState;
+type AuthState = { status: 'loading' } | { status: 'signedOut'; reason?: SignOutReason } | SignedInState;
 
 const storedTokensSchema = object({ accessToken: string().required(), refreshToken: string().required() });
 

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/stores/connectivityStore';
 
 import { Sheet } from './Sheet';
 
-export interface MenuAction {
+interface MenuAction {
   icon: LucideIcon;
   label: string;
   description?: string;

@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 import type { Schemas } from './types';
 
 /** `network` is a timeout or a failed connection: a write may or may not have reached the server. */
-export type ApiErrorCode = Schemas['ErrorCode'] | 'network';
+type ApiErrorCode = Schemas['ErrorCode'] | 'network';
 
 export class ApiError extends Error {
   constructor(

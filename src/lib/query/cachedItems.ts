@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 import type { Page } from '@/lib/api/types';
 
 /** An item that another query returned, in the shape of useQuery's options, so that a detail opens without a wait. */
-export interface CachedItem<Item> {
+interface CachedItem<Item> {
   initialData: Item;
   initialDataUpdatedAt: number;
   /** `always` if the other query has been invalidated, however recent its data is. */

@@ -2,7 +2,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { QueryRoot } from './queryClient';
 
-export interface RefetchQueue {
+interface RefetchQueue {
   add(roots: QueryRoot[]): void;
   cancel(): void;
 }

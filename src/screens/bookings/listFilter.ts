@@ -6,7 +6,7 @@ import { addDaysToLocalDate, addMonths, formatDateRange, formatShortDate, getMon
 import type { BookingFilter } from '@/navigation/types';
 
 /** Inclusive local dates. An empty string leaves that end open. */
-export interface DateRange {
+interface DateRange {
   from: string;
   to: string;
 }

@@ -51,7 +51,7 @@ export function useCalendarFeed(): UseQueryResult<Schemas['CalendarFeed']> {
   return useQuery({ queryKey: FEED_KEY, queryFn: () => callApi('get', '/calendar-feed') });
 }
 
-export type FeedCommand = 'create' | 'replace' | 'revoke';
+type FeedCommand = 'create' | 'replace' | 'revoke';
 
 export function useFeedCommand(command: FeedCommand): ApiMutation<Schemas['CalendarFeed']> {
   const { t } = useTranslation();

@@ -28,7 +28,7 @@ function isAwaitingCheckIn({ status, checkedInAt, allowedActions, startsAt }: Bo
   return isStartNear && status === 'confirmed' && !checkedInAt && !allowedActions.includes('check_in');
 }
 
-export function fetchSessionBookings(sessionId: string): Promise<Booking[]> {
+function fetchSessionBookings(sessionId: string): Promise<Booking[]> {
   return fetchAllPages((page) => callApi('get', '/bookings', { query: { ...page, sessionId } }));
 }
 

@@ -22,7 +22,7 @@ interface Options {
   hasFutureSession: boolean;
 }
 
-export interface OfferingForm {
+interface OfferingForm {
   form: ApiForm<OfferingValues>;
   /** The action that is being submitted. */
   busyAction: SubmitAction | null;

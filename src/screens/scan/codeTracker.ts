@@ -1,7 +1,7 @@
 /** Longer than the gap that refocusing or a shaking hand leaves between two detections. */
 export const CODE_TIMEOUT_MS = 3000;
 
-export interface CodeTracker {
+interface CodeTracker {
   /** Whether code was detected within CODE_TIMEOUT_MS before now. */
   isInView(code: string, now: number): boolean;
   recordDetection(code: string, now: number): void;

@@ -16,7 +16,7 @@ export interface Scan {
 }
 
 /** `neutral` means that the server has not decided. */
-export type ScanDescription = Omit<CheckInDescription, 'tone'> & { tone: CheckInDescription['tone'] | 'neutral' };
+type ScanDescription = Omit<CheckInDescription, 'tone'> & { tone: CheckInDescription['tone'] | 'neutral' };
 
 export function describeScan({ response, error }: Scan, now: number): ScanDescription {
   if (response) return describeCheckIn(response, now);

@@ -9,7 +9,7 @@ import { createCountSchema } from '@/lib/form/fieldSchemas';
 
 export const DEFAULT_CAPACITY = 10;
 
-export interface ScheduleValues extends Required<Schemas['ScheduleInput']> {
+interface ScheduleValues extends Required<Schemas['ScheduleInput']> {
   mode: 'single' | 'weekly';
 }
 

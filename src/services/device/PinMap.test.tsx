@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import MapView, { Marker } from 'react-native-maps';
 
 import { PinMap } from './PinMap';
@@ -25,7 +26,7 @@ test.each([
 ])('reports the coordinate of %s', (eventName, component) => {
   const onPinChange = jest.fn();
   render(<PinMap {...PROPS} onPinChange={onPinChange} />);
-  fireEvent(screen.UNSAFE_getByType(component), eventName, {
+  fireEvent(screen.UNSAFE_getByType(component as ComponentType), eventName, {
     nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
   });
   expect(onPinChange).toHaveBeenCalledWith({ lat: 1, lng: 2 });
