@@ -13,7 +13,7 @@ import { formatDayAndTime } from '@/lib/dateTime';
 import { memoize } from '@/lib/memoize';
 import { useNow } from '@/lib/useNow';
 
-import { appendReply } from '../formatting';
+import { appendReply } from '../appendReply';
 import { useMessageSessionGuests } from '../queries';
 import { useSavedReplies } from '../savedReplyQueries';
 import { SavedReplyChips } from './SavedReplyChips';
