@@ -63,14 +63,12 @@ BEGIN
 END
 $$;
 
--- Old and new rows cancel out when an UPDATE, such as a check-in, changes no key and no amount.
-CREATE FUNCTION count_updated_bookings() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION count_updated_booking() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     PERFORM add_to_monthly_totals(
-        partner_id, truncate_to_month(local_date), offering_id, currency, status,
-        sum(sign), sum(sign * total_minor), sum(sign * fee_minor))
-    FROM (SELECT 1 AS sign, * FROM new_bookings UNION ALL SELECT -1, * FROM old_bookings) AS versions
-    GROUP BY partner_id, truncate_to_month(local_date), offering_id, currency, status;
+        OLD.partner_id, truncate_to_month(OLD.local_date), OLD.offering_id, OLD.currency, OLD.status, -1, -OLD.total_minor, -OLD.fee_minor);
+    PERFORM add_to_monthly_totals(
+        NEW.partner_id, truncate_to_month(NEW.local_date), NEW.offering_id, NEW.currency, NEW.status, 1, NEW.total_minor, NEW.fee_minor);
     RETURN NULL;
 END
 $$;
@@ -80,9 +78,10 @@ CREATE TRIGGER count_inserts AFTER INSERT ON bookings REFERENCING NEW TABLE AS c
     FOR EACH STATEMENT EXECUTE FUNCTION count_changed_bookings('1');
 CREATE TRIGGER count_deletes AFTER DELETE ON bookings REFERENCING OLD TABLE AS changed_bookings
     FOR EACH STATEMENT EXECUTE FUNCTION count_changed_bookings('-1');
-CREATE TRIGGER count_updates AFTER UPDATE ON bookings REFERENCING OLD TABLE AS old_bookings NEW TABLE AS new_bookings
-    FOR EACH STATEMENT EXECUTE FUNCTION count_updated_bookings();
+-- Only a row-level trigger can name columns, which spares a check-in or a settlement any call.
+CREATE TRIGGER count_updates AFTER UPDATE OF partner_id, local_date, offering_id, currency, status, total_minor, fee_minor ON bookings
+    FOR EACH ROW EXECUTE FUNCTION count_updated_booking();
 
 -- +goose Down
-DROP FUNCTION count_updated_bookings, count_changed_bookings, truncate_to_month, add_to_monthly_totals CASCADE;
+DROP FUNCTION count_updated_booking, count_changed_bookings, truncate_to_month, add_to_monthly_totals CASCADE;
 DROP TABLE monthly_totals;
