@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
+import { pressDialogButton, signIn } from './support/authSteps';
 import { expect, test } from './support/fixtures';
 
 function readStoredData(page: Page): Promise<string> {
@@ -91,11 +92,9 @@ test('a second account sees none of the first account’s cache', async ({ app, 
   await app.openTab('Home');
   await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressDialogButton(page, 'Sign out');
   await app.holdRequests('/bookings');
-  await page.getByLabel('E-mail').fill(credentials.email);
-  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signIn(page, credentials);
   await app.openTab('Bookings');
 
   await expect.poll(() => readStoredData(page)).toContain('Coast Kayaks');

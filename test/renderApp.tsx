@@ -69,3 +69,8 @@ export async function pressTab(name: string | RegExp) {
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function pickDate(buttonName: RegExp, date: string) {
+  await pressButton(buttonName);
+  await typeText('Pick a date', date);
+}

@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
 import { PROFILE } from '../../dev/seed/catalog';
 import { pressAccountRow, pressDialogButton, signIn, submitProfile } from '../support/authSteps';
-import { expect } from '../support/fixtures';
-import { defineScenes, type Scene } from '../support/scenes';
+import { defineScenes, expectText, type Scene } from '../support/scenes';
 
 const LONG_NAME = 'Asociación de Guías de Montaña y Barranquismo de los Picos de Europa Occidental';
-
-async function expectText(page: Page, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
 
 const openAccount: Scene['steps'] = async ({ page }) => {
   await page.getByRole('button', { name: 'Account', exact: true }).click();

@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { createLongBooking } from '../support/longContent';
-import { defineScenes, type Scene } from '../support/scenes';
+import { defineScenes, expectText, type Scene } from '../support/scenes';
 
 /** Opens a tab of Bookings, then presses each button in turn, and waits for expectedText. */
 function createSteps(tab: string, buttonNames: (string | RegExp)[], expectedText: string): Scene['steps'] {
@@ -8,7 +8,7 @@ function createSteps(tab: string, buttonNames: (string | RegExp)[], expectedText
     await app.openTab('Bookings');
     await page.getByRole('tab', { name: tab }).click();
     for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
-    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+    await expectText(page, expectedText);
   };
 }
 

@@ -1,16 +1,9 @@
-import type { Page } from '@playwright/test';
 import { expect } from '../support/fixtures';
-import { defineScenes, type Scene } from '../support/scenes';
-
-type SceneContext = Parameters<Scene['steps']>[0];
+import { defineScenes, expectText, type Scene, type SceneContext } from '../support/scenes';
 
 const LONG_NAME = 'Maximiliana-Konstantina';
 const LONG_TITLE = 'Full-Day Guided Traverse of the Central Massif with Cable Car and Cheese Tasting';
 const LONG_TEXT = `${'We are travelling with two small children and a very old dog. '.repeat(3)}https://example.test/${'a'.repeat(60)}`;
-
-async function expectText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
 
 function showChats(text: string | RegExp): Scene['steps'] {
   return async ({ app, page }) => {

@@ -1,14 +1,14 @@
 import { subHours } from 'date-fns/subHours';
 import { expect } from '../support/fixtures';
 import { createLongBooking } from '../support/longContent';
-import { defineScenes, type Scene } from '../support/scenes';
+import { defineScenes, expectText, type Scene } from '../support/scenes';
 
 /** Opens Earnings, then presses each button in turn, and waits for expectedText. */
 function createSteps(buttonNames: (string | RegExp)[], expectedText: string): Scene['steps'] {
   return async ({ page }) => {
     for (const name of [/^Earnings this month/, ...buttonNames])
       await page.getByRole('button', { name }).first().click();
-    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+    await expectText(page, expectedText);
   };
 }
 

@@ -1,8 +1,6 @@
 import { expect } from '../support/fixtures';
 import { OfferingEditorPage } from '../support/offeringEditor';
-import { defineScenes, type Scene } from '../support/scenes';
-
-type SceneContext = Parameters<Scene['steps']>[0];
+import { defineScenes, type Scene, type SceneContext } from '../support/scenes';
 
 const WHOLE_FORM_HEIGHT = 2950;
 const LONG_TITLE = 'Sunrise Ridge Traverse with Breakfast at the Shepherds’ Hut and a Cheese Tasting';

@@ -1,9 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { openGuestList, scanCode } from '../support/checkInSteps';
 import { expect } from '../support/fixtures';
-import { defineScenes, type Scene } from '../support/scenes';
-
-type SceneContext = Parameters<Scene['steps']>[0];
+import { defineScenes, type Scene, type SceneContext } from '../support/scenes';
 
 const LONG_TITLE = 'Sunrise Ridge Traverse with Cable Car, Cheese Tasting and a Swim in a Frozen Bay';
 

@@ -17,7 +17,7 @@ const ALL_VARIANTS = [
 ] as const;
 
 type Variant = (typeof ALL_VARIANTS)[number];
-type SceneContext = Pick<Fixtures, 'app' | 'backend' | 'partner' | 'data'> & { page: Page };
+export type SceneContext = Pick<Fixtures, 'app' | 'backend' | 'partner' | 'data'> & { page: Page };
 
 export interface Scene {
   /** In kebab-case; the file is screenshots/<area>/<name>.<variant>.png. */
@@ -65,6 +65,11 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.failureSummary?.split('\n')[1]?.trim()} in ${node.html.slice(0, 200)}`),
   );
+}
+
+/** Waits for text on the current screen. The screens below it stay in the DOM. */
+export async function expectText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 /** Declares one test for each scene. It runs the steps once, then saves and checks each variant. */

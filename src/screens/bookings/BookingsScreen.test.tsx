@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { createBookingFixture } from '@test/fixtures';
-import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
+import { pickDate, pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openPendingBooking() {
@@ -77,10 +77,8 @@ test('a date range that ends before it starts is not applied', async () => {
   await openPendingBooking();
   await pressButton('Filter bookings');
 
-  await pressButton(/^Until/);
-  await typeText('Pick a date', '2020-06-01');
-  await pressButton(/^From/);
-  await typeText('Pick a date', '2020-06-02');
+  await pickDate(/^Until/, '2020-06-01');
+  await pickDate(/^From/, '2020-06-02');
   await pressButton('Show bookings');
 
   expect(await screen.findByText('Choose a date on or after the first one.')).toBeVisible();

@@ -1,7 +1,7 @@
 import { createAccountStorage } from '@/lib/accountStorage';
 import { setAppState } from '@test/appState';
 import { createOfferingFixture, createSessionFixture, USER_ID } from '@test/fixtures';
-import { pressButton, renderApp, typeText } from '@test/renderApp';
+import { pickDate, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const FEED_URL = 'https://daymark.test/calendar-feeds/secret';
@@ -25,8 +25,7 @@ async function openCalendar() {
 async function fillChangeForm(action: RegExp) {
   await pressButton('Close or change dates');
   fireEvent.press(await screen.findByRole('radio', { name: action }));
-  await pressButton(/^From/);
-  await typeText('Pick a date', '2099-06-02');
+  await pickDate(/^From/, '2099-06-02');
 }
 
 async function openChangeForm(action: RegExp) {

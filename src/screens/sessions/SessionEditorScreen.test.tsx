@@ -1,5 +1,5 @@
 import { createOfferingFixture, createSessionFixture } from '@test/fixtures';
-import { pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
+import { pickDate, pressButton, pressTab, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 /** sessionStarts are the instants of the sessions that the offering already has. */
@@ -16,11 +16,6 @@ async function openSessionEditor(sessionStarts: string[] = []) {
 async function addStartTime(time: string) {
   await pressButton('Add a start time');
   await typeText('Pick a time', time);
-}
-
-async function pickDate(buttonName: RegExp, date: string) {
-  await pressButton(buttonName);
-  await typeText('Pick a date', date);
 }
 
 test('a weekly repeat skips an existing session and stores the typed capacity', async () => {

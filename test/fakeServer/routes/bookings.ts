@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 import type { Schemas } from '@/lib/api/types';
-import { matchesSearch } from '@/lib/text';
+import { matchesBookingSearch } from '@/lib/bookingSearch';
 
 import { createPage } from '../pagination';
 import { findById, ProblemError } from '../problem';
@@ -39,10 +39,7 @@ export function createBookingRoutes(state: FakeState) {
         (booking) =>
           (!query.tab || TAB_STATUSES[query.tab]?.includes(booking.status)) &&
           EQUALITY_FILTERS.every((name) => !query[name] || booking[name] === query[name]) &&
-          matchesSearch(
-            [booking.travelerFirstName, booking.reference, ...booking.participantNames].join(' '),
-            query.q ?? '',
-          ) &&
+          matchesBookingSearch(booking, query.q ?? '') &&
           (!query.from || booking.localDate >= query.from) &&
           (!query.to || booking.localDate <= query.to),
       );
