@@ -20,7 +20,9 @@ import (
 // byteOrderMark makes Excel read the file as UTF-8.
 const byteOrderMark = "\uFEFF"
 
-var csvHeader = []string{"Reference", "Date", "Offering", "Traveler", "Guests", "Currency", "Gross", "Fee", "Net", "Settlement"}
+var csvHeader = []string{
+	"Reference", "Date", "Offering", "Traveler", "Guests", "Currency", "Gross", "Fee", "Net", "Settlement", "Settlement period",
+}
 
 type exportRow struct {
 	ID                uuid.UUID
@@ -34,6 +36,8 @@ type exportRow struct {
 	TotalMinor        int64
 	FeeMinor          int64
 	SettlementID      *uuid.UUID
+	// SettlementPeriod is how the app names a settlement; it never shows SettlementID.
+	SettlementPeriod string
 }
 
 var exportKeyset = database.Keyset[exportRow, time.Time]{
@@ -69,7 +73,9 @@ func WriteBookingsCSV(output io.Writer, filter *gorm.DB) error {
 	query := filter.Table("bookings").Joins("JOIN offerings o ON o.id = bookings.offering_id AND o.partner_id = bookings.partner_id").Select(`
 		bookings.id, bookings.starts_at, bookings.reference, bookings.local_date, o.title AS offering_title,
 		bookings.traveler_first_name, bookings.participants, bookings.currency, bookings.total_minor,
-		bookings.fee_minor, bookings.settlement_id`)
+		bookings.fee_minor, bookings.settlement_id,
+		coalesce((SELECT to_char(s.period_start, 'YYYY-MM-DD') || ' to ' || to_char(s.period_end, 'YYYY-MM-DD')
+			FROM settlements s WHERE s.id = bookings.settlement_id), '') AS settlement_period`)
 	if err := exportKeyset.VisitRows(query, func(row *exportRow) error { return writer.Write(formatRecord(row)) }); err != nil {
 		return err
 	}
@@ -93,5 +99,6 @@ func formatRecord(row *exportRow) []string {
 		money.FormatDecimal(row.FeeMinor, row.Currency),
 		money.FormatDecimal(row.TotalMinor-row.FeeMinor, row.Currency),
 		settlementID,
+		row.SettlementPeriod,
 	}
 }

@@ -51,8 +51,9 @@ func TestExportIsUTF8WithByteOrderMarkAndCRLF(t *testing.T) {
 
 	response := fixture.partner.Get(exportPath)
 
-	assert.Equal(t, "\uFEFFReference,Date,Offering,Traveler,Guests,Currency,Gross,Fee,Net,Settlement\r\n"+
-		`7K2M9Q,2027-03-01,High Ridge Guided Hike,"Zoë, ""민준""",2,EUR,100.00,15.00,85.00,`+settlement.ID.String()+"\r\n", string(response.Body))
+	assert.Equal(t, "\uFEFFReference,Date,Offering,Traveler,Guests,Currency,Gross,Fee,Net,Settlement,Settlement period\r\n"+
+		`7K2M9Q,2027-03-01,High Ridge Guided Hike,"Zoë, ""민준""",2,EUR,100.00,15.00,85.00,`+settlement.ID.String()+
+		",2027-03-01 to 2027-03-01\r\n", string(response.Body))
 	assert.Equal(t, "text/csv; charset=utf-8", response.Header.Get("Content-Type"))
 	assert.Equal(t, "attachment; filename=daymark-earnings-2027-03.csv", response.Header.Get("Content-Disposition"))
 }
@@ -63,7 +64,7 @@ func TestExportKeepsTextAsTextAndAmountsAsNumbers(t *testing.T) {
 	require.NoError(t, fixture.server.DB.Model(&fixture.offering).Update("title", "@home tour").Error)
 	fixture.createCompletedBooking(func(booking *model.Booking) { booking.Reference, booking.TravelerFirstName = "12E345", "=2+3" })
 
-	expected := [][]string{{"'12E345", "2027-03-01", "'@home tour", "'=2+3", "2", "EUR", "100.00", "15.00", "85.00", ""}}
+	expected := [][]string{{"'12E345", "2027-03-01", "'@home tour", "'=2+3", "2", "EUR", "100.00", "15.00", "85.00", "", ""}}
 	assert.Equal(t, expected, fixture.exportMonth("2027-03"))
 }
 
