@@ -6,7 +6,9 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = CHROMIUM_COMMANDS.flatMap((name) => directories.map((directory: string) => path.join(directory, name)));
+  const candidates = CHROMIUM_COMMANDS.flatMap((name) =>
+    directories.map((directory: string) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;

@@ -12,8 +12,13 @@ export interface InputProps extends TextInputProps {
   frameStyle?: StyleProp<ViewStyle>;
 }
 
+interface FrameState {
+  hasError?: boolean;
+  isFocused?: boolean;
+}
+
 /** The frame that text inputs and picker buttons share. */
-export function useInputFrameStyle({ hasError = false, isFocused = false }): StyleProp<ViewStyle> {
+export function useInputFrameStyle({ hasError, isFocused }: FrameState): StyleProp<ViewStyle> {
   const colors = useColors();
   const restingColor = isFocused ? colors.link : colors.inputBorder;
   return [styles.frame, { backgroundColor: colors.background, borderColor: hasError ? colors.danger : restingColor }];

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { number } from 'yup';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
