@@ -3,6 +3,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
+import { useIsShortScreen } from '@/lib/useIsShortScreen';
 
 /** Each subject is drawn in white with a dark outline, in the 200 × 140 frame of the backdrop. */
 const SUBJECTS = {
@@ -86,9 +87,10 @@ export type IllustrationName = keyof typeof SUBJECTS;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const colors = useColors();
+  const scale = useIsShortScreen() ? 0.6 : 1;
   const clipPathId = useId();
   return (
-    <Svg aria-hidden width={200} height={140} viewBox="0 0 200 140">
+    <Svg aria-hidden width={200 * scale} height={140 * scale} viewBox="0 0 200 140">
       <Defs>
         <ClipPath id={clipPathId}>
           <Rect width={200} height={140} rx={70} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
+import { useIsShortScreen } from '@/lib/useIsShortScreen';
 
 interface Props extends PropsWithChildren {
   illustration: IllustrationName;
@@ -13,8 +14,9 @@ interface Props extends PropsWithChildren {
 
 /** Its children are the buttons for the next action. */
 export function EmptyState({ illustration, title, message, children }: Props): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortScreen && styles.compact]}>
       <Illustration name={illustration} />
       <View style={styles.texts}>
         <Text role="heading" variant="section" style={styles.centered}>
@@ -31,6 +33,7 @@ export function EmptyState({ illustration, title, message, children }: Props): R
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  compact: { gap: spacing.md, paddingVertical: spacing.md },
   texts: { gap: spacing.xs, maxWidth: 320 },
   centered: { textAlign: 'center' },
   actions: { minWidth: 200, gap: spacing.sm },

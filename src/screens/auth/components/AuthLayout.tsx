@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import type { ApiForm } from '@/lib/form/useApiForm';
 import { useColors } from '@/lib/useColors';
+import { useIsShortScreen } from '@/lib/useIsShortScreen';
 
 interface Props<Values extends FormikValues> extends PropsWithChildren {
   form: ApiForm<Values>;
@@ -33,6 +34,7 @@ export function AuthLayout<Values extends FormikValues>({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.night, paddingTop: insets.top }]}>
@@ -54,9 +56,11 @@ export function AuthLayout<Values extends FormikValues>({
               {t('common.appName')}
             </Text>
           </View>
-          <Text variant="title" color="onNight" maxFontSizeMultiplier={1.2} style={styles.tagline}>
-            {tagline}
-          </Text>
+          {!isShortScreen && (
+            <Text variant="title" color="onNight" maxFontSizeMultiplier={1.2} style={styles.tagline}>
+              {tagline}
+            </Text>
+          )}
         </View>
         <View style={styles.grow}>
           <Landscape scene="night" height={120} />
