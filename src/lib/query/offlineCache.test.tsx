@@ -55,6 +55,7 @@ test('a stored cache that crashes a screen is discarded, so that the app can sta
 
   restartApp();
   await pressButton('Back to start').finally(() => consoleError.mockRestore());
+  await pressTab(/^Bookings/);
 
   expect(await screen.findByText('Hannah · 4 guests')).toBeVisible();
 });
