@@ -52,7 +52,7 @@ test('an untouched editor leaves no draft behind', async () => {
   await pressButton('Back');
   await saveNewDraft('Forest Stream Walk');
 
-  expect(server.state.offerings).toMatchObject([{ title: 'Forest Stream Walk' }]);
+  await waitFor(() => expect(server.state.offerings).toMatchObject([{ title: 'Forest Stream Walk' }]));
   expect(screen.queryByText('Untitled draft')).toBeNull();
 });
 
