@@ -14,17 +14,36 @@ export interface TodaySummary {
   monthEarnings: Schemas['MoneyTotal'][] | null;
 }
 
-/** What still holds of home at now. timezone is the profile's; each session is judged in its own. */
-export function summarizeToday(home: Schemas['Home'], timezone: string, now: number): TodaySummary {
+/**
+ * What still holds of home at now. timezone is the profile's; each session is judged in its own. Once home is
+ * outdated, prefetchedSessions supply the new day, so that its guest lists open offline.
+ */
+export function summarizeToday(
+  home: Schemas['Home'],
+  timezone: string,
+  now: number,
+  prefetchedSessions: Session[] = [],
+): TodaySummary {
   const date = getLocalDate(now, timezone);
   const hasEnded = (session: Session): boolean => Date.parse(session.endsAt) <= now;
-  const sessions = home.todaySessions.filter((session) => session.localDate >= getLocalDate(now, session.timezone));
-  const isOutdated = home.today < date || sessions.length < home.todaySessions.length;
+  const remainingSessions = home.todaySessions.filter(
+    (session) => session.localDate >= getLocalDate(now, session.timezone),
+  );
+  const isOutdated = home.today < date || remainingSessions.length < home.todaySessions.length;
+  const isNewToday = (session: Session): boolean =>
+    session.status !== 'cancelled' &&
+    session.localDate === getLocalDate(now, session.timezone) &&
+    !remainingSessions.some(({ id }) => id === session.id);
+  const sessions = [...remainingSessions, ...(isOutdated ? prefetchedSessions.filter(isNewToday) : [])].sort(
+    (first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt),
+  );
+  const { nextSession } = home;
+  const isNextSessionShown = nextSession && !hasEnded(nextSession) && !sessions.some(({ id }) => id === nextSession.id);
   return {
     date,
     isOutdated,
     sessions: [...sessions.filter((session) => !hasEnded(session)), ...sessions.filter(hasEnded)],
-    nextSession: home.nextSession && !hasEnded(home.nextSession) ? home.nextSession : null,
+    nextSession: isNextSessionShown ? nextSession : null,
     guestCount: isOutdated ? null : home.todayGuestCount,
     monthEarnings: home.today.slice(0, 7) < date.slice(0, 7) ? null : home.monthEarnings,
   };

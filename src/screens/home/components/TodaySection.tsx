@@ -37,7 +37,7 @@ export function TodaySection({ today: { sessions, nextSession, isOutdated } }: {
             onPress={openCalendar}
           />
         )}
-        {isOutdated && (
+        {isOutdated && sessions.length === 0 && (
           <ListRow
             leading={<IconBadge icon={CalendarClock} />}
             title={t('home.today.outdated')}
