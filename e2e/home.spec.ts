@@ -18,7 +18,31 @@ test.describe(() => {
 
     await page.clock.setFixedTime(addDays(new Date(), 1));
 
-    await expect(page.getByText('Today’s sessions haven’t loaded yet')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Guests today: not loaded yet' })).toBeVisible();
   });
+});
+
+test('offline the next morning, Home opens the guest list that was prefetched', async ({
+  app,
+  data,
+  page,
+  partner,
+}) => {
+  const startsAt = addDays(new Date(), 1);
+  const { session } = await data.createPublishedOffering({ startsAt });
+  await data.createConfirmedBooking(session, { participantNames: ['Hannah', 'Tom'] });
+  const prefetch = page.waitForResponse(
+    (response) => response.url().includes('/bookings?from=') && response.request().method() === 'GET',
+  );
+  await app.open(partner);
+  await (await prefetch).finished();
+  await expect(page.getByText('No sessions today')).toBeVisible();
+  await app.setOffline();
+
+  await page.clock.setFixedTime(startsAt);
+  await expect(page.getByRole('button', { name: 'Guests today: not loaded yet' })).toBeVisible();
+  await expect(page.getByText('Today’s sessions haven’t loaded yet')).toBeHidden();
+  await page.getByText(session.offeringTitle).first().click();
+
+  await expect(page.getByText(/Hannah, Tom/)).toBeVisible();
 });

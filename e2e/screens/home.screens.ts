@@ -30,7 +30,7 @@ defineScenes('home', [
       await expect(page.getByText('Needs your answer')).toBeVisible();
       await app.setOffline();
       await page.clock.setFixedTime(addDays(new Date(), 1));
-      await expect(page.getByText('Today’s sessions haven’t loaded yet')).toBeVisible();
+      await expect(page.getByRole('button', { name: 'Guests today: not loaded yet' })).toBeVisible();
     },
   },
   {
@@ -39,5 +39,10 @@ defineScenes('home', [
     prepare: ({ app }) => app.holdRequests('/home'),
     steps: ({ page }) => expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible(),
   },
-  { name: 'error', account: 'fresh', prepare: ({ app }) => app.failRequests('/home'), steps: waitForText('Try again') },
+  {
+    name: 'error',
+    account: 'fresh',
+    prepare: ({ app }) => app.failRequests('/home'),
+    steps: waitForText('This didn’t load'),
+  },
 ]);

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ import { SummaryTiles } from './components/SummaryTiles';
 import { TodaySection } from './components/TodaySection';
 import { UnbookableWarnings } from './components/UnbookableWarnings';
 import { UnreadChatSection } from './components/UnreadChatSection';
-import { useHome } from './queries';
+import { listCachedSessions, useHome } from './queries';
 import { summarizeToday } from './todaySummary';
 
 export function HomeScreen(): ReactElement {
@@ -28,7 +29,8 @@ export function HomeScreen(): ReactElement {
   const query = useHome();
   const { refetch } = query;
   const date = getLocalDate(now, timezone);
-  const today = query.data && summarizeToday(query.data, timezone, now);
+  const queryClient = useQueryClient();
+  const today = query.data && summarizeToday(query.data, timezone, now, listCachedSessions(queryClient));
   const isOutdated = today?.isOutdated;
 
   useEffect(() => {

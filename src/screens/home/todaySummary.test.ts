@@ -9,7 +9,11 @@ const morningSession = createSessionFixture({ startsAt: '2027-06-12T06:00:00Z' }
 const eveningSession = createSessionFixture({ startsAt: '2027-06-12T17:00:00Z' });
 const monthEarnings = [{ currency: 'EUR', grossMinor: 100, feeMinor: 15, netMinor: 85, bookingCount: 1 }];
 
-function summarizeHome(now: string, overrides: Partial<Schemas['Home']> = {}) {
+function summarizeHome(
+  now: string,
+  overrides: Partial<Schemas['Home']> = {},
+  prefetchedSessions: Schemas['Session'][] = [],
+) {
   const home: Schemas['Home'] = {
     today: '2027-06-12',
     hasOfferings: true,
@@ -25,7 +29,7 @@ function summarizeHome(now: string, overrides: Partial<Schemas['Home']> = {}) {
     unbookableOfferings: [],
     ...overrides,
   };
-  return summarizeToday(home, TIMEZONE, Date.parse(now));
+  return summarizeToday(home, TIMEZONE, Date.parse(now), prefetchedSessions);
 }
 
 test('an ended session is listed after those still to come', () => {
@@ -44,6 +48,16 @@ test('after midnight the sessions and guests of yesterday are withheld', () => {
     guestCount: null,
     monthEarnings,
   });
+});
+
+test('after midnight the prefetched sessions of the new day are listed', () => {
+  const startsAt = '2027-06-13T08:00:00Z';
+  const session = createSessionFixture({ startsAt });
+  const prefetchedSessions = [eveningSession, session, createSessionFixture({ startsAt, status: 'cancelled' })];
+
+  const summary = summarizeHome('2027-06-13T06:00:00Z', { nextSession: session }, prefetchedSessions);
+
+  expect(summary).toMatchObject({ sessions: [session], nextSession: null });
 });
 
 test('in a new month the earnings of the previous one are withheld', () => {

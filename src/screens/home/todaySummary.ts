@@ -22,7 +22,7 @@ export function summarizeToday(
   home: Schemas['Home'],
   timezone: string,
   now: number,
-  prefetchedSessions: Session[] = [],
+  prefetchedSessions: Session[],
 ): TodaySummary {
   const date = getLocalDate(now, timezone);
   const hasEnded = (session: Session): boolean => Date.parse(session.endsAt) <= now;
