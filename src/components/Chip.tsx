@@ -35,7 +35,7 @@ export function Chip({
   const textColor = isSelected ? 'textPrimary' : 'textSecondary';
   const surface = isSelected
     ? { backgroundColor: colors.brandTint, borderColor: colors.brand }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
+    : { backgroundColor: colors.surface, borderColor: colors.inputBorder };
   return (
     <Touchable
       role={role}

@@ -1,9 +1,11 @@
+import { t } from 'i18next';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { createAccountStorage, type AccountStorage } from '@/lib/accountStorage';
 
 import { getSignedInState, useAuthStore } from './authStore';
+import { showSnackbar } from './snackbarStore';
 
 function getSignedInStorage(): AccountStorage | null {
   const userId = getSignedInState()?.userId;
@@ -12,7 +14,10 @@ function getSignedInStorage(): AccountStorage | null {
 
 const signedInStorage: StateStorage = {
   getItem: (name) => getSignedInStorage()?.getItem(name) ?? null,
-  setItem: (name, value) => getSignedInStorage()?.setItem(name, value),
+  setItem: (name, value) =>
+    getSignedInStorage()
+      ?.setItem(name, value)
+      .catch(() => showSnackbar(t('common.storageFailed'))),
   removeItem: (name) => getSignedInStorage()?.removeItem(name),
 };
 

@@ -32,9 +32,11 @@ export function useApiForm<Values extends FormikValues>({
       try {
         await onSubmit(values);
       } catch (error) {
-        const fieldMessages = (error instanceof ApiError ? error.fieldErrors : []).map((fieldError) => {
+        const fieldMessages = (error instanceof ApiError ? error.fieldErrors : []).flatMap((fieldError) => {
           const mapped = mapFieldError?.(fieldError);
-          return [mapped?.field ?? fieldError.field, mapped?.message ?? describeFieldError(fieldError)];
+          // No field would show this error, so it is left to FormError.
+          if (!mapped?.field && getIn(values, fieldError.field) === undefined) return [];
+          return [[mapped?.field ?? fieldError.field, mapped?.message ?? describeFieldError(fieldError)]];
         });
         const failure: SubmitFailure = {
           error,
