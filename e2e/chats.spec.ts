@@ -64,6 +64,7 @@ test('an open thread is live, with read state in both directions', async ({ app,
 
 test('a tapped notification opens its thread', async ({ app, backend, data, page, partner }) => {
   const { booking } = await openChats({ app, backend, data, partner });
+  await page.waitForFunction(() => localStorage.getItem('daymark.preview.permission.notifications') === 'granted');
   // An enabled Send button proves that the socket is connected.
   await getThreadRow(page).click();
   await sendText(page, 'Boots are best.');

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HintCard } from '@/components/HintCard';
@@ -17,6 +17,7 @@ export function NotificationHint(): ReactElement | null {
   const { t } = useTranslation();
   const { push, openSettings } = useServices();
   const { status, request } = usePermission(push);
+  const tabsNavigation = useNavigation().getParent();
   const { wasPrompted, isDismissed } = useHintStore();
   const hasOfferings = useHome().data?.hasOfferings ?? false;
   const shouldPrompt = status === 'undetermined' && hasOfferings && !wasPrompted && !isDismissed;
@@ -26,11 +27,12 @@ export function NotificationHint(): ReactElement | null {
     useHintStore.setState({ wasPrompted: true });
   }, [request]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (shouldPrompt) void promptForPermission();
-    }, [shouldPrompt, promptForPermission]),
-  );
+  // On any tab, but not over a screen such as the editor, whose first autosave creates the offering.
+  useEffect(() => {
+    if (!shouldPrompt) return;
+    if (tabsNavigation?.isFocused()) void promptForPermission();
+    return tabsNavigation?.addListener('focus', () => void promptForPermission());
+  }, [shouldPrompt, promptForPermission, tabsNavigation]);
 
   if (status === null || status === 'granted' || isDismissed || shouldPrompt) return null;
   return (
