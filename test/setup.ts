@@ -1,18 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/lib/i18n';
 
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// A query that unmounts with the app still schedules its garbage collection, which would keep the worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => (setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 // Responses arrive over real sockets at times that no test controls, so React must not expect act() around them.
 beforeEach(() => {
