@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Permission, PermissionStatus } from '@/services/types';
@@ -10,17 +10,19 @@ interface PermissionState {
   request(): Promise<PermissionStatus>;
 }
 
-/** Reads the permission when the screen gains focus and when the app resumes, since Settings can change it. */
+/** Reads the permission at mount, and again on focus and when the app resumes, since Settings can change it. */
 export function usePermission(permission: Permission): PermissionState {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
+  const readStatus = useCallback(() => void permission.getPermission().then(setStatus), [permission]);
+
+  useEffect(readStatus, [readStatus]);
   useFocusEffect(
     useCallback(() => {
-      const readStatus = (): void => void permission.getPermission().then(setStatus);
       readStatus();
       const subscription = AppState.addEventListener('change', (state) => state === 'active' && readStatus());
       return () => subscription.remove();
-    }, [permission]),
+    }, [readStatus]),
   );
 
   const request = useCallback(async () => {
