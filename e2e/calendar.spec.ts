@@ -108,6 +108,7 @@ test('a replaced feed link stops working', async ({ app, page, partner, data }) 
   await getButton(page, /^Replace link/).click();
   await getButton(page, 'Replace').click();
   await expect(page.getByText(/^Link replaced/)).toBeVisible();
+  await expect(page.getByText(String(oldUrl))).toBeHidden();
 
   expect((await fetch(String(oldUrl))).status).toBe(404);
   expect((await fetch(await page.getByText(/\/calendar-feeds\//).innerText())).status).toBe(200);
