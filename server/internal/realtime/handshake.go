@@ -9,6 +9,7 @@ import (
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
+	"daymark/server/internal/apperror"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/openapi"
 )
@@ -48,7 +49,10 @@ func (s *Server) acceptSocket(ctx context.Context, client *socket.Socket) error 
 		return err
 	}
 	accepted := &connection{socket: client, identity: identity, accessToken: accessToken}
-	s.connections.add(accepted)
+	if !s.connections.add(accepted) {
+		accepted.closeTransport()
+		return apperror.New(openapi.ErrorCodeInvalidPayload, "the transport has already sent a CONNECT packet")
+	}
 	// A revocation published between the first check and the registration has found no socket to close.
 	if _, err := s.authenticatePartner(ctx, accessToken); err != nil {
 		s.connections.remove(accepted)

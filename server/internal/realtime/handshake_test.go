@@ -12,6 +12,7 @@ import (
 	"daymark/server/internal/app"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
+	"daymark/server/internal/socketclient"
 	"daymark/server/internal/testutil"
 )
 
@@ -104,4 +105,16 @@ func TestRevocationDuringHandshakeRefusesSocket(t *testing.T) {
 	_, err := fixture.server.DialSocket(fixture.tokens.AccessToken)
 
 	assert.EqualError(t, err, string(openapi.ErrorCodeUnauthorized))
+}
+
+func TestSecondHandshakeClosesTransport(t *testing.T) {
+	t.Parallel()
+	fixture := createSocketFixture(t)
+	client := fixture.server.DialTransport()
+
+	for range 2 {
+		require.NoError(t, client.WritePacket(socketclient.Connect, "", map[string]string{"token": fixture.tokens.AccessToken}))
+	}
+
+	assert.Empty(t, testutil.NewSocket(t, client).WaitForDisconnect())
 }

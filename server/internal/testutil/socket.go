@@ -2,37 +2,30 @@ package testutil
 
 import (
 	"encoding/json"
+	"strconv"
 	"testing"
 	"time"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
-	socketclient "github.com/zishang520/socket.io/clients/socket/v3"
-	"github.com/zishang520/socket.io/v3/pkg/types"
 
 	"daymark/server/internal/event"
 	"daymark/server/internal/openapi"
+	"daymark/server/internal/socketclient"
 )
 
 const (
 	// socketTimeout only ends a test that would otherwise hang.
 	socketTimeout        = 20 * time.Second
-	socketEventCapacity  = 4096
-	transportOpenTimeout = 2 * time.Second
-	maxDialCount         = 5
+	socketPacketCapacity = 4096
 )
 
-// Socket is a Socket.IO client that does not reconnect.
+// Socket is a partner's connected socket. Its channels are closed when the server closes the transport.
 type Socket struct {
-	t            testing.TB
-	client       *socketclient.Socket
-	events       chan socketEvent
-	disconnected chan struct{}
-}
-
-type socketEvent struct {
-	name    event.Name
-	payload any
+	t                testing.TB
+	client           *socketclient.Client
+	events           chan socketclient.Packet
+	acknowledgements chan socketclient.Packet
+	lastAckID        int
 }
 
 // ConnectSocket connects as partner on a new device.
@@ -43,88 +36,116 @@ func (s *Server) ConnectSocket(partner Partner) *Socket {
 	return socket
 }
 
-// DialSocket performs a handshake. The error of a refused one has the ErrorCode as its text.
-func (s *Server) DialSocket(accessToken string) (socket *Socket, err error) {
+// DialTransport opens a transport that has not authenticated yet.
+func (s *Server) DialTransport() *socketclient.Client {
 	s.t.Helper()
-	// The client library dials before it adds its listeners, so under load it can miss the transport's
-	// open event and time out. The server has seen no token by then, which makes a retry safe.
-	for range maxDialCount {
-		if socket, err = s.dialSocketOnce(accessToken); err == nil || err.Error() != "timeout" {
-			break
-		}
-	}
-	return socket, err
+	client, err := socketclient.Dial(s.t.Context(), s.URL)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { _ = client.Close() })
+	return client
 }
 
-func (s *Server) dialSocketOnce(accessToken string) (*Socket, error) {
+// DialSocket performs a handshake. The error of a refused one has the ErrorCode as its text.
+func (s *Server) DialSocket(accessToken string) (*Socket, error) {
 	s.t.Helper()
-	options := socketclient.DefaultOptions()
-	options.SetTransports(types.NewSet(socketclient.WebSocket))
-	options.SetAutoConnect(false)
-	options.SetReconnection(false)
-	options.SetTimeout(transportOpenTimeout)
-	options.SetAuth(map[string]any{"token": accessToken})
-	client := socketclient.NewManager(s.URL, options).Socket("/", options)
-	socket := &Socket{t: s.t, client: client, events: make(chan socketEvent, socketEventCapacity), disconnected: make(chan struct{})}
+	client := s.DialTransport()
+	if err := client.Authenticate(accessToken); err != nil {
+		return nil, err
+	}
+	return NewSocket(s.t, client), nil
+}
 
-	results := make(chan error, 2)
-	require.NoError(s.t, client.Once("connect", func(...any) { results <- nil }))
-	require.NoError(s.t, client.Once("connect_error", func(arguments ...any) { results <- arguments[0].(error) }))
-	require.NoError(s.t, client.Once("disconnect", func(...any) { close(socket.disconnected) }))
-	client.OnAny(func(arguments ...any) {
-		socket.events <- socketEvent{name: event.Name(arguments[0].(string)), payload: arguments[1]}
-	})
-	client.Connect()
-	s.t.Cleanup(func() { client.Disconnect() })
-	return socket, receiveValue(s.t, results, "the handshake")
+// NewSocket starts to read the packets of client.
+func NewSocket(t testing.TB, client *socketclient.Client) *Socket {
+	socket := &Socket{
+		t:                t,
+		client:           client,
+		events:           make(chan socketclient.Packet, socketPacketCapacity),
+		acknowledgements: make(chan socketclient.Packet, socketPacketCapacity),
+	}
+	go socket.readPackets()
+	return socket
+}
+
+func (s *Socket) readPackets() {
+	defer close(s.events)
+	defer close(s.acknowledgements)
+	for {
+		packet, err := s.client.ReadPacket()
+		switch {
+		case err != nil:
+			return
+		case packet.Type == socketclient.Event:
+			s.events <- packet
+		case packet.Type == socketclient.Acknowledgement:
+			s.acknowledgements <- packet
+		}
+	}
 }
 
 // Emit sends an event without an acknowledgement callback.
 func (s *Socket) Emit(name string, arguments ...any) {
 	s.t.Helper()
-	require.NoError(s.t, s.client.Emit(name, arguments...))
+	require.NoError(s.t, s.client.WritePacket(socketclient.Event, "", append([]any{name}, arguments...)))
 }
 
 // EmitWithAck sends an event and returns its acknowledgement.
-func (s *Socket) EmitWithAck(name string, arguments ...any) openapi.SocketAck {
+func (s *Socket) EmitWithAck(name string, arguments ...any) (acknowledgement openapi.SocketAck) {
 	s.t.Helper()
-	replies := make(chan any, 1)
-	s.client.EmitWithAck(name, arguments...)(func(values []any, _ error) { replies <- lo.FirstOrEmpty(values) })
-	return decodeSocketValue[openapi.SocketAck](s.t, receiveValue(s.t, replies, "the acknowledgement of "+name))
+	s.lastAckID++
+	ackID := strconv.Itoa(s.lastAckID)
+	require.NoError(s.t, s.client.WritePacket(socketclient.Event, ackID, append([]any{name}, arguments...)))
+
+	packet, isOpen := s.receivePacket(s.acknowledgements, "the acknowledgement of "+name)
+	require.True(s.t, isOpen, "the socket closed before the acknowledgement of %s", name)
+	require.Equal(s.t, ackID, packet.AckID)
+	require.NoError(s.t, json.Unmarshal(packet.Data, &[]any{&acknowledgement}))
+	return acknowledgement
 }
 
 // WaitForDisconnect returns, once the server has closed the socket, the names of the events not yet consumed.
 func (s *Socket) WaitForDisconnect() []event.Name {
 	s.t.Helper()
-	receiveValue(s.t, s.disconnected, "the disconnect")
-	return lo.Times(len(s.events), func(int) event.Name { return (<-s.events).name })
+	var names []event.Name
+	for {
+		name, _, isOpen := s.receiveEvent("the disconnect")
+		if !isOpen {
+			return names
+		}
+		names = append(names, name)
+	}
 }
 
-// WaitForEvent returns the payload of the next event called name, and discards the events before it.
-func WaitForEvent[Payload any](socket *Socket, name event.Name) Payload {
+// WaitForEvent returns the payload of the next event called expectedName, and discards the events before it.
+func WaitForEvent[Payload any](socket *Socket, expectedName event.Name) (payload Payload) {
 	socket.t.Helper()
 	for {
-		if received := receiveValue(socket.t, socket.events, string(name)); received.name == name {
-			return decodeSocketValue[Payload](socket.t, received.payload)
+		name, content, isOpen := socket.receiveEvent(string(expectedName))
+		require.True(socket.t, isOpen, "the socket closed before %s", expectedName)
+		if name == expectedName {
+			require.NoError(socket.t, json.Unmarshal(content, &payload))
+			return payload
 		}
 	}
 }
 
-func receiveValue[Value any](t testing.TB, values <-chan Value, description string) (value Value) {
-	t.Helper()
-	select {
-	case value = <-values:
-	case <-time.After(socketTimeout):
-		t.Fatalf("timeout of %s while waiting for %s", socketTimeout, description)
+func (s *Socket) receiveEvent(description string) (name event.Name, payload json.RawMessage, isOpen bool) {
+	s.t.Helper()
+	packet, isOpen := s.receivePacket(s.events, description)
+	if !isOpen {
+		return "", nil, false
 	}
-	return value
+	eventName, payload, err := packet.DecodeEvent()
+	require.NoError(s.t, err)
+	return event.Name(eventName), payload, true
 }
 
-func decodeSocketValue[Value any](t testing.TB, untyped any) (value Value) {
-	t.Helper()
-	require.NotNil(t, untyped, "the socket received no value")
-	content, err := json.Marshal(untyped)
-	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(content, &value))
-	return value
+func (s *Socket) receivePacket(packets <-chan socketclient.Packet, description string) (packet socketclient.Packet, isOpen bool) {
+	s.t.Helper()
+	select {
+	case packet, isOpen = <-packets:
+	case <-time.After(socketTimeout):
+		s.t.Fatalf("timeout of %s while waiting for %s", socketTimeout, description)
+	}
+	return packet, isOpen
 }
