@@ -215,6 +215,7 @@ paths:
       operationId: requestDeletion
       tags: [account]
       summary: Request erasure in 30 days; 409 while future confirmed bookings exist
+      description: An account without a profile is deleted at once.
       responses:
         '202': { description: Accepted }
         default: { $ref: '#/components/responses/ProblemResponse' }
@@ -1681,13 +1682,26 @@ components:
           x-oapi-codegen-extra-tags: { mod: trim, binding: 'required,timezone' }
     PartnerProfile:
       type: object
-      required: [id, authUserId, businessName, partnerType, phone, currency, timezone, createdAt, deletionRequestedAt]
+      required:
+        [
+          id,
+          authUserId,
+          businessName,
+          partnerType,
+          phone,
+          formattedPhone,
+          currency,
+          timezone,
+          createdAt,
+          deletionRequestedAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         authUserId: { type: string, format: uuid }
         businessName: { type: string }
         partnerType: { $ref: '#/components/schemas/PartnerType' }
         phone: { type: string, description: E.164. }
+        formattedPhone: { type: string, description: 'The same number, with its digits grouped for display.' }
         currency: { type: string }
         timezone: { type: string }
         createdAt: { type: string, format: date-time }

@@ -21,6 +21,7 @@ export function createAccountFixture(overrides: Partial<Schemas['Account']> = {}
       businessName: 'Picos Trails',
       partnerType: 'tour_operator',
       phone: '+34612345678',
+      formattedPhone: '+34 612 34 56 78',
       currency: 'EUR',
       timezone: TIMEZONE,
       createdAt: '2026-01-05T09:00:00Z',

@@ -31,7 +31,7 @@ export const SCENARIOS: Record<string, Step[]> = {
   ],
   'account settings': [
     ['GET /account', 200],
-    ['PUT /profile', 200, { ...PROFILE, businessName: 'Picos Walks', phone: '+34612345679' }],
+    ['PUT /profile', 200, { ...PROFILE, businessName: 'Picos Walks' }],
     ['GET /notification-settings', 200],
     ['PATCH /notification-settings', 200, { messages: false }],
     ['POST /account/password', 422, { currentPassword: 'another password', newPassword: 'the new password' }],

@@ -12,7 +12,7 @@ interface SignedInState {
 }
 
 /** `expired` is a forced sign-out, which keeps the account's drafts. */
-export type SignOutReason = 'requested' | 'deletionRequested' | 'expired';
+export type SignOutReason = 'requested' | 'deletionRequested' | 'accountDeleted' | 'expired';
 
 type AuthState = { status: 'loading' } | { status: 'signedOut'; reason?: SignOutReason } | SignedInState;
 

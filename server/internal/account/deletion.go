@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,6 +18,8 @@ import (
 	"daymark/server/internal/session"
 )
 
+var errNoProfile = apperror.New(openapi.ErrorCodeProfileRequired, "the account has no profile, and so no deletion request")
+
 // GetDeletionBlockers returns the partner's future confirmed bookings.
 func (s *Service) GetDeletionBlockers(ctx context.Context, partnerID uuid.UUID) (openapi.DeletionBlockers, error) {
 	summary, err := booking.SummarizeFutureConfirmedBookings(s.Store.NewQuery(ctx), partnerID, s.Store.GetNow())
@@ -24,10 +27,13 @@ func (s *Service) GetDeletionBlockers(ctx context.Context, partnerID uuid.UUID) 
 }
 
 // RequestDeletion takes the partner off sale, signs out every device and schedules the erasure.
-// Repeating it does not postpone the erasure.
+// Repeating it does not postpone the erasure. An account without a profile is deleted at once.
 func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
 	return s.Store.Transact(ctx, func(tx *database.Tx) error {
 		partner, err := lockPartner(tx, userID)
+		if errors.Is(err, errNoProfile) {
+			return deleteUser(tx, userID)
+		}
 		if err != nil {
 			return err
 		}
@@ -64,9 +70,22 @@ func lockPartner(tx *database.Tx, userID uuid.UUID) (model.Partner, error) {
 	var partner model.Partner
 	result := tx.LockRows().Where("auth_user_id = ?", userID).Find(&partner)
 	if result.Error == nil && result.RowsAffected == 0 {
-		return partner, apperror.New(openapi.ErrorCodeProfileRequired, "a deletion request needs a profile; call PUT /profile")
+		return partner, errNoProfile
 	}
 	return partner, result.Error
+}
+
+// deleteUser deletes an account that has no profile, with its tokens, reset codes and queued e-mail.
+func deleteUser(tx *database.Tx, userID uuid.UUID) error {
+	// FOR UPDATE waits for a profile that is being inserted, which the DELETE would otherwise not see.
+	if err := tx.Exec("SELECT FROM users WHERE id = ? FOR UPDATE", userID).Error; err != nil {
+		return err
+	}
+	result := tx.Exec("DELETE FROM users WHERE id = ? AND NOT EXISTS (SELECT FROM partners WHERE auth_user_id = users.id)", userID)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return apperror.New(openapi.ErrorCodeInvalidTransition, "the account has changed during the request; repeat it")
+	}
+	return result.Error
 }
 
 // stopSales pauses the offerings and declines the pending bookings, unless future confirmed bookings exist.

@@ -168,3 +168,14 @@ func TestDeletionRequestLeavesNoParallelBookingActive(t *testing.T) {
 		assert.Zero(t, testutil.LoadRow[model.Session](server, fixture.session.ID).BookedCount)
 	}
 }
+
+func TestAccountWithoutProfileIsDeletedAtOnce(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	client := server.CreateClientWithoutProfile()
+
+	client.Post("/account/deletion", nil).RequireStatus(http.StatusAccepted)
+
+	assert.Empty(t, testutil.ListRows[model.User](server))
+	client.Get("/account").RequireStatus(http.StatusUnauthorized)
+}

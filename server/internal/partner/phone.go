@@ -25,3 +25,12 @@ func normalizePhone(text, region string) (string, error) {
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil
 }
+
+// formatPhone groups the digits of an E.164 number as its country does. An erased phone stays empty.
+func formatPhone(phone string) string {
+	number, err := phonenumbers.Parse(phone, "")
+	if err != nil {
+		return phone
+	}
+	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
+}

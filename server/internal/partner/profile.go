@@ -54,7 +54,7 @@ func (s *Service) SaveProfile(ctx context.Context, userID uuid.UUID, input opena
 func NewProfileView(partner model.Partner) openapi.PartnerProfile {
 	return openapi.PartnerProfile{
 		ID: partner.ID, AuthUserID: lo.FromPtr(partner.AuthUserID), BusinessName: partner.BusinessName, PartnerType: partner.PartnerType,
-		Phone: partner.Phone, Currency: partner.Currency, Timezone: partner.Timezone,
+		Phone: partner.Phone, FormattedPhone: formatPhone(partner.Phone), Currency: partner.Currency, Timezone: partner.Timezone,
 		CreatedAt: partner.CreatedAt, DeletionRequestedAt: partner.DeletionRequestedAt,
 	}
 }

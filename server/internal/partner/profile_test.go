@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
@@ -18,16 +17,9 @@ func createProfileInput() openapi.ProfileInput {
 	}
 }
 
-func createClientWithoutProfile(t *testing.T, server *testutil.Server) *testutil.Client {
-	t.Helper()
-	user := model.User{ID: model.NewID(), Email: "kai@example.test"}
-	require.NoError(t, server.DB.Create(&user).Error)
-	return server.NewBearerClient(server.CreateTokens(user.ID).AccessToken)
-}
-
 func TestSaveProfileActivatesAccount(t *testing.T) {
 	t.Parallel()
-	client := createClientWithoutProfile(t, testutil.NewServer(t))
+	client := testutil.NewServer(t).CreateClientWithoutProfile()
 	client.Get("/profile").RequireStatus(http.StatusNotFound)
 	client.Get("/notification-settings").RequireProblem(http.StatusConflict, openapi.ErrorCodeProfileRequired)
 
@@ -41,7 +33,7 @@ func TestSaveProfileActivatesAccount(t *testing.T) {
 func TestParallelSavesCreateOneProfile(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
-	client := createClientWithoutProfile(t, server)
+	client := server.CreateClientWithoutProfile()
 
 	statuses := testutil.RunInParallel(2, func(int) int { return client.Put("/profile", createProfileInput()).Status })
 
@@ -80,7 +72,7 @@ func TestSaveProfileNormalizesPhone(t *testing.T) {
 func TestSaveProfileRejectsInvalidFields(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
-	client := createClientWithoutProfile(t, server)
+	client := server.CreateClientWithoutProfile()
 	for _, testCase := range []struct {
 		field  string
 		modify func(input *openapi.ProfileInput)
@@ -97,4 +89,13 @@ func TestSaveProfileRejectsInvalidFields(t *testing.T) {
 		client.Put("/profile", input).RequireFieldErrors(map[string]openapi.FieldErrorCode{testCase.field: openapi.FieldErrorCodeInvalid})
 	}
 	assert.Empty(t, testutil.ListRows[model.Partner](server))
+}
+
+func TestProfileGroupsPhoneDigitsForDisplay(t *testing.T) {
+	t.Parallel()
+	partner := testutil.NewServer(t).CreatePartner()
+
+	profile := testutil.DecodeJSON[openapi.PartnerProfile](partner.Put("/profile", createProfileInput()), http.StatusOK)
+
+	assert.Equal(t, "+34 612 34 56 78", profile.FormattedPhone)
 }

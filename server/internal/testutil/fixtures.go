@@ -40,6 +40,13 @@ func (s *Server) CreatePartner(options ...func(partner *model.Partner)) Partner 
 	return Partner{Partner: partner, Client: client, Email: user.Email}
 }
 
+// CreateClientWithoutProfile returns the client of a new account that has not set up its profile.
+func (s *Server) CreateClientWithoutProfile() *Client {
+	s.t.Helper()
+	user := insertRow(s, model.User{ID: model.NewID(), Email: uuid.NewString() + "@example.test"}, nil)
+	return s.NewBearerClient(s.CreateTokens(user.ID).AccessToken)
+}
+
 // CreateTokens signs userID in on a new device.
 func (s *Server) CreateTokens(userID uuid.UUID) openapi.TokenPair {
 	s.t.Helper()

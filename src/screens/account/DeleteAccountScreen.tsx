@@ -18,7 +18,7 @@ import { useDeletionBlockers, useRequestDeletion } from './deletionQueries';
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useDeletionBlockers();
-  const requestDeletion = useRequestDeletion();
+  const requestDeletion = useRequestDeletion('deletionRequested');
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = (): void => setIsConfirming(false);
 

@@ -10,10 +10,10 @@ import { useProfile, useSaveProfile } from './queries';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { businessName, partnerType, phone, currency, timezone } = useProfile();
+  const { businessName, partnerType, formattedPhone, currency, timezone } = useProfile();
   const saveProfile = useSaveProfile();
   const form = useApiForm({
-    initialValues: { businessName, partnerType, phone, currency, timezone },
+    initialValues: { businessName, partnerType, phone: formattedPhone, currency, timezone },
     validationSchema: profileSchema,
     mapFieldError: mapProfileError,
     onSubmit: saveProfile.mutateAsync,

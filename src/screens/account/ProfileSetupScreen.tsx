@@ -9,6 +9,7 @@ import type { Schemas } from '@/lib/api/types';
 import { useApiForm } from '@/lib/form/useApiForm';
 import { deviceLocale } from '@/lib/locale';
 
+import { DeleteAccountButton } from './components/DeleteAccountButton';
 import { ProfileFields } from './components/ProfileFields';
 import { SignOutButton } from './components/SignOutButton';
 import { mapProfileError, profileSchema } from './formSchema';
@@ -50,6 +51,7 @@ export function ProfileSetupScreen(): ReactElement {
       <Form form={form}>
         <FormError />
         <ProfileFields />
+        <DeleteAccountButton />
       </Form>
     </Screen>
   );

@@ -5,9 +5,10 @@ import { callApi } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 import { useApiMutation, type ApiMutation } from '@/lib/query/useApiMutation';
 import { useServices } from '@/services/ServicesContext';
+import { useUserId } from '@/stores/authStore';
 import { showSnackbar } from '@/stores/snackbarStore';
 
-import { updateCachedAccount, useProfile } from './queries';
+import { updateCachedAccount } from './queries';
 import { clearLocalAccount } from './signOut';
 
 export function useDeletionBlockers(): UseQueryResult<Schemas['DeletionBlockers']> {
@@ -18,13 +19,13 @@ export function useDeletionBlockers(): UseQueryResult<Schemas['DeletionBlockers'
   });
 }
 
-export function useRequestDeletion(): ApiMutation<void> {
+export function useRequestDeletion(signOutReason: 'deletionRequested' | 'accountDeleted'): ApiMutation<void> {
   const { photos } = useServices();
-  const { authUserId } = useProfile();
+  const userId = useUserId();
   return useApiMutation({
     mutationFn: async () => {
       await callApi('post', '/account/deletion');
-      await clearLocalAccount(authUserId, 'deletionRequested', photos);
+      if (userId) await clearLocalAccount(userId, signOutReason, photos);
     },
     invalidates: ['bookings'],
   });

@@ -64,3 +64,13 @@ test('leaving an edited profile asks for confirmation', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
 });
+
+test('an account can be deleted before its profile is set up', async () => {
+  const { server } = await renderProfileSetup();
+
+  await pressButton('Delete this account');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Your account was deleted.')).toBeVisible();
+  expect(server.listRequests('POST /account/deletion')).toHaveLength(1);
+});

@@ -30,7 +30,7 @@ export function BusinessCard({ profile, email }: { profile: Schemas['PartnerProf
       </View>
       <View style={styles.contacts}>
         <IconRow icon={Mail} text={email} />
-        <IconRow icon={Phone} text={profile.phone} />
+        <IconRow icon={Phone} text={profile.formattedPhone} />
       </View>
       <Button
         isCompact
