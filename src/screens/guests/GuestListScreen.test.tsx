@@ -20,6 +20,28 @@ test('a manual check-in shows before any refetch returns', async () => {
   expect(await screen.findByText('3 of 5 guests arrived')).toBeVisible();
 });
 
+test('a manual check-in leaves the rows in their order', async () => {
+  await openGuestList();
+
+  await pressButton('Check in Amara');
+  await screen.findByText('Amara is checked in');
+
+  expect(screen.getAllByText(/^(Amara|Élodie)$/).map(({ children }) => children[0])).toEqual(['Amara', 'Élodie']);
+  expect(screen.queryByText('Arrived')).toBeNull();
+});
+
+test('a guest who was checked in by hand is under Arrived after a visit to another screen', async () => {
+  await openGuestList();
+  await pressButton('Check in Amara');
+  await screen.findByText('Amara is checked in');
+
+  await pressButton('Scan tickets');
+  await screen.findByTestId('scanner');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Arrived')).toBeVisible();
+});
+
 test('the snackbar undoes a check-in', async () => {
   const { amara } = await openGuestList();
   await pressButton('Check in Amara');

@@ -28,11 +28,15 @@ export function sortByName(bookings: Booking[]): Booking[] {
     .map(({ booking }) => booking);
 }
 
-/** The headings and rows of the bookings that match searchText. */
-export function buildGuestList(bookings: Booking[], searchText: string): GuestListItem[] {
+/** The headings and rows of the bookings that match searchText. A check-in does not move the rows of pinnedIds. */
+export function buildGuestList(bookings: Booking[], searchText: string, pinnedIds: string[] = []): GuestListItem[] {
+  const getListedSection = (booking: Booking): GuestSection => {
+    const section = getGuestSection(booking);
+    return section === 'arrived' && pinnedIds.includes(booking.id) ? 'expected' : section;
+  };
   const matches = sortByName(bookings).filter((booking) => matchesBookingSearch(booking, searchText));
   return SECTIONS.flatMap((section): GuestListItem[] => {
-    const members = matches.filter((booking) => getGuestSection(booking) === section);
+    const members = matches.filter((booking) => getListedSection(booking) === section);
     if (members.length === 0) return [];
     return [
       { type: 'heading', key: section, section, bookings: members },

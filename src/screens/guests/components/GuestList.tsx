@@ -14,6 +14,7 @@ import type { Schemas } from '@/lib/api/types';
 
 import { buildGuestList, filterByAction, type GuestListItem } from '../guestList';
 import { useBulkBookingAction } from '../queries';
+import { usePinnedRows } from '../usePinnedRows';
 import { ArrivalDialog } from './ArrivalDialog';
 import { GuestRow } from './GuestRow';
 import { ListHeading } from './ListHeading';
@@ -29,7 +30,11 @@ interface Props {
 export function GuestList({ session, query, summary, searchText, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const acceptBookings = useBulkBookingAction(session.id, 'accept');
-  const items = useMemo(() => buildGuestList(query.data ?? [], searchText), [query.data, searchText]);
+  const { pinnedIds, pinRow } = usePinnedRows(searchText);
+  const items = useMemo(
+    () => buildGuestList(query.data ?? [], searchText, pinnedIds),
+    [query.data, searchText, pinnedIds],
+  );
   const [editedBookingId, setEditedBookingId] = useState<string | null>(null);
   const editedBooking = query.data?.find(({ id }) => id === editedBookingId);
   const hasEnded = session.status === 'completed';
@@ -37,7 +42,9 @@ export function GuestList({ session, query, summary, searchText, onSearch }: Pro
 
   const renderItem = ({ item }: { item: GuestListItem }): ReactElement => {
     if (item.type !== 'heading') {
-      return <GuestRow booking={item.booking} isLast={item.isLast} onEditArrival={setEditedBookingId} />;
+      return (
+        <GuestRow booking={item.booking} isLast={item.isLast} onCheckIn={pinRow} onEditArrival={setEditedBookingId} />
+      );
     }
     const acceptableIds = filterByAction(item.bookings, 'accept').map(({ id }) => id);
     return (

@@ -25,6 +25,7 @@ interface BookingProps {
 }
 
 interface ActionProps extends BookingProps {
+  onCheckIn(bookingId: string): void;
   onEditArrival(bookingId: string): void;
 }
 
@@ -32,9 +33,9 @@ interface RowProps extends ActionProps {
   isLast: boolean;
 }
 
-export const GuestRow = memo(function GuestRow({ booking, isLast, onEditArrival }: RowProps): ReactElement {
+export const GuestRow = memo(function GuestRow({ booking, isLast, onCheckIn, onEditArrival }: RowProps): ReactElement {
   const navigation = useNavigation();
-  const button = renderButton({ booking, onEditArrival });
+  const button = renderButton({ booking, onCheckIn, onEditArrival });
   return (
     <CardSegment isFirst={false} isLast={isLast}>
       <View style={styles.row}>
@@ -58,9 +59,9 @@ export const GuestRow = memo(function GuestRow({ booking, isLast, onEditArrival 
   );
 });
 
-function renderButton({ booking, onEditArrival }: ActionProps): ReactElement | null {
+function renderButton({ booking, onCheckIn, onEditArrival }: ActionProps): ReactElement | null {
   const { allowedActions, participants } = booking;
-  if (allowedActions.includes('check_in')) return <CheckInButton booking={booking} />;
+  if (allowedActions.includes('check_in')) return <CheckInButton booking={booking} onCheckIn={onCheckIn} />;
   if (allowedActions.includes('accept')) return <AcceptButton booking={booking} />;
   const isEditable =
     allowedActions.includes('undo_check_in') || (participants > 1 && allowedActions.includes('set_arrived_count'));
@@ -72,7 +73,7 @@ function StatePill({ booking }: BookingProps): ReactElement {
   return <Pill tone="success" icon={Check} label={formatTime(booking.checkedInAt, booking.timezone)} />;
 }
 
-function ArrivalButton({ booking, onEditArrival }: ActionProps): ReactElement {
+function ArrivalButton({ booking, onEditArrival }: Omit<ActionProps, 'onCheckIn'>): ReactElement {
   const { t } = useTranslation();
   const time = booking.checkedInAt && formatTime(booking.checkedInAt, booking.timezone);
   return (
@@ -89,7 +90,7 @@ function ArrivalButton({ booking, onEditArrival }: ActionProps): ReactElement {
   );
 }
 
-function CheckInButton({ booking }: BookingProps): ReactElement {
+function CheckInButton({ booking, onCheckIn }: Omit<ActionProps, 'onEditArrival'>): ReactElement {
   const { t } = useTranslation();
   const checkIn = useManualCheckIn(booking.id);
   return (
@@ -100,7 +101,10 @@ function CheckInButton({ booking }: BookingProps): ReactElement {
       isCompact
       isBusy={checkIn.isPending}
       requiresConnection
-      onPress={checkIn.mutate}
+      onPress={() => {
+        onCheckIn(booking.id);
+        checkIn.mutate();
+      }}
     />
   );
 }
