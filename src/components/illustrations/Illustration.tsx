@@ -3,7 +3,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
-import { useIsShortScreen } from '@/lib/useIsShortScreen';
+import { useIsShortScreen } from '@/lib/screenSize';
 
 /** Each subject is drawn in white with a dark outline, in the 200 × 140 frame of the backdrop. */
 const SUBJECTS = {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, type IllustrationName } from '@/components/illustrations/Illustration';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
-import { useIsShortScreen } from '@/lib/useIsShortScreen';
+import { useIsShortScreen } from '@/lib/screenSize';
 
 interface Props extends PropsWithChildren {
   illustration: IllustrationName;

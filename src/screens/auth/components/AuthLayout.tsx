@@ -15,7 +15,7 @@ import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import type { ApiForm } from '@/lib/form/useApiForm';
 import { useColors } from '@/lib/useColors';
-import { useIsShortScreen } from '@/lib/useIsShortScreen';
+import { useIsShortScreen } from '@/lib/screenSize';
 
 interface Props<Values extends FormikValues> extends PropsWithChildren {
   form: ApiForm<Values>;

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
-import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 
 import { describeGroup } from '../guestList';
 

@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatNumber } from '@/lib/locale';
-import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 import { useNow } from '@/lib/useNow';
 
 import { countAttendance, filterByAction } from '../guestList';

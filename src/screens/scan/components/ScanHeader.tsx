@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
-import { useIsNarrowScreen } from '@/lib/useIsNarrowScreen';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 
 interface Props {
   subtitle?: string;
