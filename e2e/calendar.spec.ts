@@ -24,7 +24,7 @@ test('a storm day is cancelled with one message', async ({ app, backend, data, p
 
   await getButton(page, 'Calendar').click();
   await page.getByRole('radio', { name: /Wednesday,? 3 March, 2 open, 3 guests/ }).click();
-  await getButton(page, 'Close or change dates').click();
+  await getButton(page, 'Close or change sessions').click();
   await page.getByRole('radio', { name: 'Cancel sessions' }).click();
   await page.getByLabel('Message to guests').fill(message);
   await getButton(page, 'Cancel 2 sessions').click();
@@ -50,7 +50,7 @@ test('a week’s holiday is closed and reopened', async ({ app, backend, data, p
     return items.map(({ id }) => id);
   };
   const changeHolidayWeek = async (action: string) => {
-    await getButton(page, 'Close or change dates').click();
+    await getButton(page, 'Close or change sessions').click();
     await page.getByRole('radio', { name: action }).click();
     await pickValue(page, /^From/, '2027-03-08');
     await pickValue(page, /^Until/, '2027-03-14');

@@ -19,7 +19,7 @@ test('acceptance check 4: a capacity below the booked count is rejected', async 
   await app.open(partner);
   await openGuestList(app);
 
-  await page.getByRole('button', { name: 'Edit capacity' }).click();
+  await page.getByRole('button', { name: 'Change capacity' }).click();
   await page.getByRole('textbox', { name: 'Capacity' }).fill('5');
   await page.getByRole('button', { name: 'Save' }).click();
 

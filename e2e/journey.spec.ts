@@ -34,7 +34,7 @@ test('a new partner goes from sign-up to a checked-in guest', async ({ app, back
     await editor.addPhotos('stream');
     await editor.chooseMeetingPoint('Potes');
     await editor.fillField('Price per person', '28');
-    await getButton(page, 'Add dates').click();
+    await getButton(page, 'Add sessions').click();
     await pickValue(page, 'Add a start time', '10:00');
     await pickValue(page, 'Add a start time', '16:00');
     await getButton(page, 'Add 2 sessions').click();

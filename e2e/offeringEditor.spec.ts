@@ -44,9 +44,9 @@ test('a new offering gets its dates and is published in one flow', async ({ app,
   await editor.chooseMeetingPoint('Potes');
   await editor.fillField('Price per person', '28');
   await editor.pressButton('Publish');
-  await expect(page.getByText('Add at least one future date to publish.')).toBeInViewport();
+  await expect(page.getByText('Add at least one upcoming session to publish.')).toBeInViewport();
 
-  await editor.pressButton('Add dates');
+  await editor.pressButton('Add sessions');
   await editor.pressButton('Add a start time');
   await editor.pressButton('Done');
   await editor.pressButton('Add 1 session');

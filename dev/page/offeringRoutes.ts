@@ -16,7 +16,7 @@ function renderOfferingCard(apiUrl: string, offering: Schemas['ConsumerOffering'
 }
 
 function renderBookingForm(offering: Schemas['ConsumerOffering'], sessions: Schemas['ConsumerSession'][]): Html {
-  if (sessions.length === 0) return html`<p class="card muted">No session is on sale. Add dates in the app.</p>`;
+  if (sessions.length === 0) return html`<p class="card muted">No session is on sale. Add sessions in the app.</p>`;
   const options = sessions.map(({ id, startsAt, capacity, bookedCount }) => {
     const label = `${formatInstant(startsAt, offering.timezone)} · ${capacity - bookedCount} of ${capacity} free`;
     return html`<option value="${id}">${label}</option>`;

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import {
   DRAFT_FORMAT_VERSION,
   isSameJson,
+  hasUnsentContent,
   isWaitingDraft,
   parseStoredDrafts,
   type Draft,
@@ -47,6 +48,11 @@ export function useClosedDrafts<Item>(select: (drafts: Draft[]) => Item[]): Item
 /** The drafts with changes that the server does not have yet, newest first. */
 export function useWaitingDrafts(): Draft[] {
   return useClosedDrafts((drafts) => drafts.filter(isWaitingDraft));
+}
+
+/** The number of offerings with changes that a sign-out would delete. */
+export function useUnsentDraftCount(): number {
+  return useClosedDrafts((drafts) => drafts.filter(hasUnsentContent)).length;
 }
 
 export function isDraftOpen(id: string): boolean {

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+interface Props {
+  hasUnsavedChanges: boolean;
+  onDiscard?(): void;
+}
+
 /** Asks before the screen is left by the back button, a swipe or a navigation call. */
-export function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement | null {
+export function LeaveGuard({ hasUnsavedChanges, onDiscard }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -23,6 +28,7 @@ export function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }
       requiresConnection={false}
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onDismiss={() => setBlockedAction(null)}

@@ -76,8 +76,14 @@ export function isBlankDraft({ version, unconfirmedContent, values }: Draft): bo
   return version === 0 && unconfirmedContent === null && !hasContent;
 }
 
+/** Whether deleting the draft would lose something that the partner entered. */
+export function hasUnsentContent(draft: Draft): boolean {
+  return draft.hasUnsentChanges && !isBlankDraft(draft);
+}
+
+/** Whether the draft uploads by itself. */
 export function isWaitingDraft(draft: Draft): boolean {
-  return draft.status === 'draft' && draft.hasUnsentChanges && !isBlankDraft(draft);
+  return draft.status === 'draft' && hasUnsentContent(draft);
 }
 
 export function isSameJson(left: unknown, right: unknown): boolean {

@@ -23,7 +23,7 @@ async function openCalendar() {
 }
 
 async function fillChangeForm(action: RegExp) {
-  await pressButton('Close or change dates');
+  await pressButton('Close or change sessions');
   fireEvent.press(await screen.findByRole('radio', { name: action }));
   await pickDate(/^From/, '2099-06-02');
 }
@@ -140,5 +140,5 @@ test('a cancellation whose response was lost returns to the calendar', async () 
   setOnline(true);
 
   expect(await screen.findByText(/^That went through/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Close or change dates' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Close or change sessions' })).toBeVisible();
 });

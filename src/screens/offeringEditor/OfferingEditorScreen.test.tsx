@@ -40,7 +40,13 @@ test('Publish lists every unmet requirement beside an unreadable price, and send
   await pressButton('Publish');
 
   expect(await screen.findByText('Enter an amount, like 12.50.')).toBeOnTheScreen();
-  for (const message of [/^Add a title/, /^Describe what/, /at least one photo/, /^Choose where/, /one future date/]) {
+  for (const message of [
+    /^Add a title/,
+    /^Describe what/,
+    /at least one photo/,
+    /^Choose where/,
+    /one upcoming session/,
+  ]) {
     expect(screen.getByText(message)).toBeOnTheScreen();
   }
   expect(server.state.offerings).toEqual([]);
@@ -152,4 +158,18 @@ test('without a map, the current location is shown as coordinates', async () => 
   await pressButton('Use my location');
 
   expect(await screen.findByText('43.14000, -4.81000')).toBeOnTheScreen();
+});
+
+test('unsaved edits of a published offering survive an app kill, and are not sent', async () => {
+  const { offering, restartApp } = await renderPublishedEditor();
+  await typeText('Title', 'Another title');
+  await screen.findByDisplayValue('Another title');
+
+  restartApp();
+  await pressTab('Offerings');
+  await pressButton(/High Ridge Guided Hike/);
+  await pressButton(/Continue editing/);
+
+  expect(await screen.findByDisplayValue('Another title')).toBeOnTheScreen();
+  expect(offering.version).toBe(1);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
-import { isWaitingDraft, type Draft } from '@/lib/drafts/draft';
+import type { Draft } from '@/lib/drafts/draft';
 import type { ScreenProps } from '@/navigation/types';
 import { useProfile } from '@/screens/account/queries';
 import { useOffering } from '@/screens/offerings/queries';
@@ -23,15 +23,15 @@ function NewOfferingEditor(): ReactElement {
   return <OfferingEditor initialDraft={draft} isNew />;
 }
 
-function findWaitingDraft(offeringId: string): Draft | undefined {
+function findChangedDraft(offeringId: string): Draft | undefined {
   const draft = findDraft(offeringId);
-  return draft && isWaitingDraft(draft) ? draft : undefined;
+  return draft?.hasUnsentChanges ? draft : undefined;
 }
 
 /** Starts from the changes that wait on this phone, or else from the server's offering. */
 function ExistingOfferingEditor({ offeringId }: { offeringId: string }): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(() => findWaitingDraft(offeringId));
+  const [draft, setDraft] = useState(() => findChangedDraft(offeringId));
   const query = useOffering(offeringId, { enabled: !draft });
   if (!draft && query.data) setDraft(createDraftFromOffering(query.data));
 

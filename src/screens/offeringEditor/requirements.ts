@@ -57,7 +57,7 @@ export function findUnmetRequirements(values: OfferingValues, hasFutureSession: 
     REQUIRED_FIELDS.filter((field) => isUnset[field]).map((field) => [field, t(`editor.required.${field}`)]),
   );
   if (titleLength < MIN_TITLE_LENGTH) {
-    messages.title ??= describeFieldError({ code: 'too_short', limit: MIN_TITLE_LENGTH });
+    messages.title ??= t('editor.errors.titleTooShort', { limit: MIN_TITLE_LENGTH });
   }
   if (values.maxGroup < values.minGroup) messages.maxGroup ??= describeFieldError({ code: 'below_min_group' });
   return messages;
@@ -70,6 +70,9 @@ export function listCompleteSteps(errors: Partial<Record<RequiredField, unknown>
 /** The form field and the words for one of the server's field errors. */
 export function mapFieldError(error: Schemas['FieldError']): { field: string; message: string } {
   if (error.field === 'file') return { field: 'photos', message: t('editor.errors.photoRejected') };
+  if (error.field === 'title' && error.code === 'too_short') {
+    return { field: 'title', message: t('editor.errors.titleTooShort', { limit: error.limit }) };
+  }
   const field = FORM_FIELDS_BY_API_FIELD[error.field] ?? error.field;
   const missingField = error.code === 'required' && REQUIRED_FIELDS.find((name) => name === field);
   return { field, message: missingField ? t(`editor.required.${missingField}`) : describeFieldError(error) };

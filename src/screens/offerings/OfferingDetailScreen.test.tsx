@@ -25,8 +25,8 @@ test('a refused publish lists what is missing and leads to the editor', async ()
 
   await pressButton('Publish');
 
-  expect(await screen.findByText('At least one photo')).toBeVisible();
-  expect(screen.getByText('At least one upcoming session')).toBeVisible();
+  expect(await screen.findByText('Add at least one photo to publish.')).toBeVisible();
+  expect(screen.getByText('Add at least one upcoming session to publish.')).toBeVisible();
   expect(offering.status).toBe('draft');
   await pressButton('Edit offering');
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue(offering.title);

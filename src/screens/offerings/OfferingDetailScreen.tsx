@@ -15,6 +15,7 @@ import { OfferingFacts } from './components/OfferingFacts';
 import { OfferingFooter } from './components/OfferingFooter';
 import { OfferingMenu } from './components/OfferingMenu';
 import { OfferingOverview } from './components/OfferingOverview';
+import { UnsentChangesHint } from './components/UnsentChangesHint';
 import { useOffering } from './queries';
 
 export function OfferingDetailScreen({ route }: ScreenProps<'OfferingDetail'>): ReactElement {
@@ -36,6 +37,7 @@ export function OfferingDetailScreen({ route }: ScreenProps<'OfferingDetail'>): 
         <QueryContent query={query} skeleton={<Skeleton shapes={['photoCard', 'row', 'row']} />}>
           {(loadedOffering) => (
             <>
+              <UnsentChangesHint offeringId={loadedOffering.id} />
               <OfferingOverview offering={loadedOffering} />
               <NextSessions offering={loadedOffering} />
               <OfferingFacts offering={loadedOffering} />

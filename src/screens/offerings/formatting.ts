@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import type { Tone } from '@/constants/theme';
-import { describeFieldError } from '@/lib/api/errorMessages';
 import type { Schemas } from '@/lib/api/types';
 import { formatDayAndTime } from '@/lib/dateTime';
 import { formatDuration } from '@/lib/duration';
@@ -9,19 +8,6 @@ import { getLanguageName } from '@/lib/languages';
 import { formatTimezone } from '@/lib/timezone';
 
 type Offering = Schemas['Offering'];
-
-const REQUIREMENT_KEYS = {
-  title: 'title',
-  description: 'description',
-  photos: 'photos',
-  priceMinor: 'price',
-  minGroup: 'groupSize',
-  maxGroup: 'groupSize',
-  durationMin: 'duration',
-  meetingPoint: 'meetingPoint',
-  'meetingPoint.label': 'meetingPointLabel',
-  sessions: 'sessions',
-} as const;
 
 /** A draft may have no title yet. */
 export function getOfferingTitle({ title }: Pick<Offering, 'title'>): string {
@@ -62,15 +48,4 @@ export function listOfferingFacts(offering: Offering): { label: string; value: s
     ],
   ] as const;
   return facts.map(([name, value]) => ({ label: t(`offerings.facts.${name}`), value: value || t('offerings.notSet') }));
-}
-
-function describeRequirement(error: Schemas['FieldError']): string {
-  if (error.code === 'too_short') return t('offerings.requirements.titleLength', { limit: error.limit });
-  if (error.code !== 'required' || !(error.field in REQUIREMENT_KEYS)) return describeFieldError(error);
-  return t(`offerings.requirements.${REQUIREMENT_KEYS[error.field as keyof typeof REQUIREMENT_KEYS]}`);
-}
-
-/** One line for each thing that a refused publish lacks. */
-export function listMissingRequirements(errors: Schemas['FieldError'][]): string[] {
-  return [...new Set(errors.map(describeRequirement))];
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useApiMutation } from '@/lib/query/useApiMutation';
 import { useServices } from '@/services/ServicesContext';
-import { useWaitingDrafts } from '@/stores/draftStore';
+import { useUnsentDraftCount } from '@/stores/draftStore';
 
 import { signOut } from '../signOut';
 import { UnsentDraftsNotice } from './UnsentDraftsNotice';
@@ -14,7 +14,7 @@ import { UnsentDraftsNotice } from './UnsentDraftsNotice';
 export function SignOutButton({ variant }: { variant: 'secondary' | 'link' }): ReactElement {
   const { t } = useTranslation();
   const { photos } = useServices();
-  const hasDrafts = useWaitingDrafts().length > 0;
+  const hasDrafts = useUnsentDraftCount() > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useApiMutation({ mutationFn: () => signOut(photos), invalidates: [] });
 

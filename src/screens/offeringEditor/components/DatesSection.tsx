@@ -66,7 +66,7 @@ export function DatesSection({ offering, isBusy, onAdd }: Props): ReactElement {
           variant="tonal"
           isCompact
           icon={CalendarPlus}
-          label={t('editor.dates.add')}
+          label={t('sessions.add')}
           requiresConnection
           isBusy={isBusy}
           onPress={onAdd}

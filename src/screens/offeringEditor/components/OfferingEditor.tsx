@@ -11,7 +11,7 @@ import { LeaveGuard } from '@/components/overlays/LeaveGuard';
 import { spacing } from '@/constants/theme';
 import { isBlankDraft, type Draft } from '@/lib/drafts/draft';
 import { useOffering } from '@/screens/offerings/queries';
-import { useDraft } from '@/stores/draftStore';
+import { updateDraft, useDraft } from '@/stores/draftStore';
 
 import { findUnmetRequirements, listCompleteSteps, STEPS, type Step } from '../requirements';
 import { useDraftBinding } from '../useDraftBinding';
@@ -89,7 +89,10 @@ export function OfferingEditor({ initialDraft, isNew }: { initialDraft: Draft; i
           ))}
         </View>
       </Form>
-      <LeaveGuard hasUnsavedChanges={!isDraft && draft.hasUnsentChanges && !isClosing} />
+      <LeaveGuard
+        hasUnsavedChanges={!isDraft && draft.hasUnsentChanges && !isClosing}
+        onDiscard={() => updateDraft(draft.id, { hasUnsentChanges: false })}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { isWaitingDraft } from '@/lib/drafts/draft';
+import { hasUnsentContent, isWaitingDraft } from '@/lib/drafts/draft';
 import { useServices } from '@/services/ServicesContext';
 import { useConnectivityStore, useIsOnline } from '@/stores/connectivityStore';
 import { deleteDraft, findDraft, isDraftOpen, updateDraft, useClosedDrafts } from '@/stores/draftStore';
@@ -34,7 +34,7 @@ export async function uploadInBackground(draftId: string, context: UploadContext
 async function processDraft(draftId: string, context: UploadContext): Promise<void> {
   if (!isDraftOpen(draftId)) await uploadInBackground(draftId, context);
   const draft = findDraft(draftId);
-  if (draft && !isWaitingDraft(draft) && !isDraftOpen(draftId)) await deleteDraft(draftId, context.photos);
+  if (draft && !hasUnsentContent(draft) && !isDraftOpen(draftId)) await deleteDraft(draftId, context.photos);
 }
 
 /** Uploads each draft that no editor shows, independently of the others, then removes it from the phone. */
@@ -42,7 +42,7 @@ export function useDraftQueue(): void {
   const context = useUploadContext();
   const isOnline = useIsOnline();
   const queuedIds = useClosedDrafts((drafts) =>
-    drafts.filter((draft) => !draft.failure || !isWaitingDraft(draft)).map(({ id }) => id),
+    drafts.filter((draft) => !hasUnsentContent(draft) || (isWaitingDraft(draft) && !draft.failure)).map(({ id }) => id),
   );
 
   useEffect(() => {

@@ -8,9 +8,9 @@ import { IconRow } from '@/components/IconRow';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { ApiError, hasErrorCode, isRetryable } from '@/lib/api/ApiError';
 import { describeError } from '@/lib/api/errorMessages';
+import { mapFieldError } from '@/screens/offeringEditor/requirements';
 import { showSnackbar } from '@/stores/snackbarStore';
 
-import { listMissingRequirements } from '../formatting';
 import { useOfferingCommand } from '../queries';
 
 interface Props {
@@ -45,7 +45,6 @@ export function PublishButton({ offeringId, command }: Props): ReactElement {
       {fieldErrors.length > 0 && (
         <ConfirmDialog
           title={t('offerings.requirements.heading')}
-          message={t('offerings.requirements.message')}
           confirmLabel={t(lacksOnlySessions ? 'sessions.add' : 'offerings.requirements.edit')}
           dismissLabel={t('offerings.requirements.later')}
           requiresConnection={false}
@@ -55,8 +54,8 @@ export function PublishButton({ offeringId, command }: Props): ReactElement {
           }}
           onDismiss={mutation.reset}
         >
-          {listMissingRequirements(fieldErrors).map((text) => (
-            <IconRow key={text} icon={CircleDashed} text={text} />
+          {fieldErrors.map(mapFieldError).map(({ field, message }) => (
+            <IconRow key={field} icon={CircleDashed} text={message} />
           ))}
         </ConfirmDialog>
       )}

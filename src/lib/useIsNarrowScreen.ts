@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 350;
-
-/** Whether a small phone or large text leaves no room for a row's decorations. */
-export function useIsNarrowScreen(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
-}
