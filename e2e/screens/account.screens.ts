@@ -1,6 +1,6 @@
 import { PROFILE } from '../../dev/seed/catalog';
 import { pressAccountRow, pressDialogButton, signIn, submitProfile } from '../support/authSteps';
-import { defineScenes, expectText, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 const LONG_NAME = 'Asociación de Guías de Montaña y Barranquismo de los Picos de Europa Occidental';
 
@@ -99,4 +99,16 @@ defineScenes('account', [
     prepare: ({ partner }) => partner.api.post('/account/deletion'),
     steps: ({ page }) => expectText(page, 'Your data will be erased on'),
   },
+  {
+    name: 'profile-setup-deletion',
+    account: 'none',
+    steps: async (context) => {
+      await openProfileSetup(context);
+      await context.page.getByRole('button', { name: 'Delete this account' }).click();
+      await expectText(context.page, 'Delete this account?');
+    },
+  },
+  ...createUncachedScenes('deletion', '/account/deletion', ({ page }) =>
+    pressAccountRow(page, 'Request data deletion'),
+  ),
 ]);

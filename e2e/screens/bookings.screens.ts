@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { createLongBooking } from '../support/longContent';
-import { defineScenes, expectText, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 /** Opens a tab of Bookings, then presses each button in turn, and waits for expectedText. */
 function createSteps(tab: string, buttonNames: (string | RegExp)[], expectedText: string): Scene['steps'] {
@@ -99,5 +99,36 @@ defineScenes('bookings', [
       await page.getByRole('button', { name: /^Hannah · / }).click();
       await expect(page.getByText('Connect to see the full activity.')).toBeVisible();
     },
+  },
+  ...createUncachedScenes('detail', /^\/bookings/, async ({ app, page }) => {
+    await app.openTab('Chats');
+    await page.getByRole('button', { name: 'Chat with Élodie' }).first().click();
+    await page.getByRole('button', { name: /^High Ridge Guided Hike/ }).click();
+  }),
+  ...createUncachedScenes('today', '/bookings', ({ page }) =>
+    page.getByRole('button', { name: /^Guests today/ }).click(),
+  ),
+  {
+    name: 'today-empty',
+    account: 'fresh',
+    prepare: ({ data }) => data.createPublishedOffering(),
+    steps: async ({ page }) => {
+      await page.getByRole('button', { name: /^Guests today/ }).click();
+      await expectText(page, 'No bookings here');
+    },
+  },
+  {
+    name: 'search-no-match',
+    steps: async ({ app, page }) => {
+      await app.openTab('Bookings');
+      await page.getByRole('searchbox').fill('Zed');
+      await expectText(page, 'No booking found');
+    },
+  },
+  {
+    name: 'detail-not-found',
+    prepare: ({ app }) =>
+      app.failRequests(/^\/bookings\//, { title: 'Not Found', status: 404, code: 'not_found', detail: 'test fault' }),
+    steps: createSteps('Pending', [/^Hannah · /], 'This no longer exists'),
   },
 ]);

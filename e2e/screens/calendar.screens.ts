@@ -1,13 +1,17 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/planningSteps';
-import { defineScenes, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 const CALENDAR_PATHS = /^\/(calendar|sessions)$/;
 
-async function openChangeForm(page: Page, action: string): Promise<void> {
+async function openChangeScreen(page: Page): Promise<void> {
   await getButton(page, 'Calendar').click();
-  await getButton(page, 'Close or change dates').click();
+  await getButton(page, 'Close or change sessions').click();
+}
+
+async function openChangeForm(page: Page, action: string): Promise<void> {
+  await openChangeScreen(page);
   await page.getByRole('radio', { name: action }).click();
 }
 
@@ -37,7 +41,7 @@ defineScenes('calendar', [
       await getButton(page, 'Calendar').click();
       await page.getByLabel(/^Today, .* guests/).waitFor();
       await app.setOffline();
-      await expect(getButton(page, 'Close or change dates')).toBeDisabled();
+      await expect(getButton(page, 'Close or change sessions')).toBeDisabled();
     },
   },
   {
@@ -96,6 +100,18 @@ defineScenes('calendar', [
       await openFeed(page);
       await getButton(page, /^Turn off feed/).click();
       await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  ...createUncachedScenes('feed', '/calendar-feed', ({ page }) => openFeed(page)),
+  ...createUncachedScenes('change', '/offerings', ({ page }) => openChangeScreen(page)),
+  {
+    name: 'change-empty',
+    account: 'fresh',
+    prepare: async ({ data, partner }) =>
+      partner.api.post('/offerings/{id}/archive', { path: { id: (await data.createDraft()).id } }),
+    steps: async ({ page }) => {
+      await openChangeScreen(page);
+      await expectText(page, 'Nothing to change yet');
     },
   },
 ]);

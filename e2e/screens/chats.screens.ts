@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { defineScenes, expectText, type Scene, type SceneContext } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene, type SceneContext } from '../support/scenes';
 
 const LONG_NAME = 'Maximiliana-Konstantina';
 const LONG_TITLE = 'Full-Day Guided Traverse of the Central Massif with Cable Car and Cheese Tasting';
@@ -163,6 +163,15 @@ defineScenes('chats', [
       await page.getByRole('button', { name: /High Ridge Guided Hike/ }).click();
       await page.getByRole('button', { name: /^Message/ }).click();
       await expect(page.getByRole('button', { name: 'Send to all' })).toBeVisible();
+    },
+  },
+  ...createUncachedScenes('saved-replies', '/saved-replies', openSavedReplies),
+  {
+    name: 'list-offline',
+    steps: async (context) => {
+      await showChats('Maya')(context);
+      await context.app.setOffline();
+      await expectText(context.page, 'You’re offline.');
     },
   },
 ]);

@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { expect } from '../support/fixtures';
 import { createLongBooking } from '../support/longContent';
-import { defineScenes, expectText, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 /** Opens Earnings, then presses each button in turn, and waits for expectedText. */
 function createSteps(buttonNames: (string | RegExp)[], expectedText: string): Scene['steps'] {
@@ -48,4 +48,6 @@ defineScenes('earnings', [
     steps: createSteps([], 'Settlements'),
   },
   { name: 'error', prepare: ({ app }) => app.failRequests('/earnings'), steps: createSteps([], 'Try again') },
+  { name: 'settlement-paid', steps: createSteps([/Paid \d/], ' fee') },
+  ...createUncachedScenes('settlement', '/bookings', createSteps([/Failed$/], 'Net payout')),
 ]);

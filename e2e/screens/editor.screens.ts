@@ -1,6 +1,8 @@
 import { expect } from '../support/fixtures';
 import { OfferingEditorPage } from '../support/offeringEditor';
-import { defineScenes, type Scene, type SceneContext } from '../support/scenes';
+import { openOffering } from '../support/planningSteps';
+import type { PreviewApp } from '../support/previewApp';
+import { defineScenes, expectText, type Scene, type SceneContext } from '../support/scenes';
 
 const WHOLE_FORM_HEIGHT = 2950;
 const LONG_TITLE = 'Sunrise Ridge Traverse with Breakfast at the Shepherds’ Hut and a Cheese Tasting';
@@ -17,6 +19,13 @@ function createEditorScene(
     await runSteps(editor, context);
   };
   return { name, account: 'fresh', height, steps };
+}
+
+async function editPublishedTitle(app: PreviewApp): Promise<OfferingEditorPage> {
+  const editor = new OfferingEditorPage(app);
+  await editor.openExisting('High Ridge Guided Hike');
+  await editor.fillField('Title', 'High Ridge Day Hike');
+  return editor;
 }
 
 defineScenes('editor', [
@@ -93,13 +102,49 @@ defineScenes('editor', [
   {
     name: 'conflict',
     steps: async ({ app, page }) => {
-      const editor = new OfferingEditorPage(app);
-      await editor.openExisting('High Ridge Guided Hike');
-      await editor.fillField('Title', 'High Ridge Day Hike');
+      const editor = await editPublishedTitle(app);
       const problem = { title: 'Conflict', status: 409, code: 'version_conflict', detail: 'test fault' } as const;
       await app.failRequests(/^\/offerings\/[^/]+$/, problem);
       await editor.pressButton('Save changes');
       await expect(page.getByRole('button', { name: 'Save as new draft' })).toBeVisible();
     },
   },
+  {
+    name: 'leave-dialog',
+    steps: async ({ app, page }) => {
+      await (await editPublishedTitle(app)).pressButton('Back');
+      await expectText(page, 'Discard your changes?');
+    },
+  },
+  {
+    name: 'save-error',
+    steps: async ({ app, page }) => {
+      const editor = await editPublishedTitle(app);
+      await app.failRequests(/^\/offerings\/[^/]+$/);
+      await editor.pressButton('Save changes');
+      await expectText(page, 'Something went wrong on our side');
+    },
+  },
+  {
+    name: 'unsent-changes',
+    steps: async ({ app, page }) => {
+      await editPublishedTitle(app);
+      await page.reload();
+      await openOffering(app, 'High Ridge Guided Hike');
+      await expectText(page, 'Continue editing');
+    },
+  },
+  createEditorScene('new', (_editor, { page }) => expectText(page, 'Saved as you type')),
+  createEditorScene('place-search-empty', async (editor, { page }) => {
+    await editor.pressButton(/^Meeting point:/);
+    await page.getByRole('searchbox').fill('Zzzqx');
+    await expectText(page, 'Nothing found');
+  }),
+  createEditorScene('discard-draft-dialog', async (editor, { app, page }) => {
+    await app.setOffline();
+    await editor.fillField('Title', 'Forest Stream Walk');
+    await editor.pressButton('Save draft');
+    await editor.pressButton('Discard Forest Stream Walk');
+    await expectText(page, 'Discard this draft?');
+  }),
 ]);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { addHours } from 'date-fns/addHours';
 import { openGuestList } from '../support/checkInSteps';
 import { expect } from '../support/fixtures';
-import { defineScenes, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 const LONG_TITLE = 'Sunrise Ridge Traverse with Cable Car, Cheese Tasting and a Swim in a Frozen Bay';
 
@@ -17,19 +17,21 @@ function createSteps(text: string | RegExp, buttonNames: (string | RegExp)[] = [
 
 const createEmptySession: Scene['prepare'] = ({ data }) => data.createPublishedOffering();
 
+const openReview: Scene['steps'] = ({ page }) => page.getByRole('button', { name: 'Mark who came' }).first().click();
+
 defineScenes('guests', [
   { name: 'today', steps: createSteps('Rafael') },
   { name: 'menu', steps: createSteps('Print list', ['More actions']) },
   { name: 'arrival-dialog', steps: createSteps('Guests who arrived', [/^Amara checked in/]) },
-  { name: 'capacity-dialog', steps: createSteps('Save', ['More actions', /^Edit capacity/]) },
+  { name: 'capacity-dialog', steps: createSteps('Save', ['More actions', /^Change capacity/]) },
   { name: 'cancel-dialog', steps: createSteps(/will be notified/, ['More actions', 'Cancel session']) },
   { name: 'cancelled', steps: createSteps('You cancelled', ['More actions', 'Cancel session', 'Cancel session']) },
   { name: 'ended', steps: createSteps('Not checked in', [], 'Forest Stream Walk') },
   {
     name: 'review',
-    steps: async ({ page }) => {
-      await page.getByRole('button', { name: 'Mark who came' }).first().click();
-      await page.getByRole('checkbox').first().click();
+    steps: async (context) => {
+      await openReview(context);
+      await context.page.getByRole('checkbox').first().click();
     },
   },
   {
@@ -86,6 +88,18 @@ defineScenes('guests', [
       await page.setContent(await readFile(await (await downloadEvent).path(), 'utf8'));
       // The text width of an A4 page, scaled down to the narrowest viewport.
       await page.addStyleTag({ content: 'body { width: 178mm; margin: 8px auto; zoom: 0.46; }' });
+    },
+  },
+  { name: 'checked-in-by-hand', steps: createSteps('Rafael is checked in', ['Check in Rafael']) },
+  ...createUncachedScenes('review', '/bookings', openReview),
+  {
+    name: 'review-empty',
+    steps: async (context) => {
+      await context.page.route(/\/bookings\?/, (route) =>
+        route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: { items: [], nextCursor: null } }),
+      );
+      await openReview(context);
+      await expectText(context.page, 'Nothing to review');
     },
   },
 ]);

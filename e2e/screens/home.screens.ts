@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { expect } from '../support/fixtures';
 import { createLongBooking } from '../support/longContent';
-import { defineScenes, type Scene } from '../support/scenes';
+import { defineScenes, expectText, type Scene } from '../support/scenes';
 
 function waitForText(text: string): Scene['steps'] {
   return ({ page }) => expect(page.getByText(text)).toBeVisible();
@@ -44,5 +44,25 @@ defineScenes('home', [
     account: 'fresh',
     prepare: ({ app }) => app.failRequests('/home'),
     steps: waitForText('This didn’t load'),
+  },
+  {
+    name: 'refresh-failed',
+    steps: async ({ app, page }) => {
+      await expectText(page, 'Needs your answer');
+      await app.failRequests('/home');
+      await page.getByRole('button', { name: 'Accept Hannah' }).click();
+      await expectText(page, 'Couldn’t refresh.');
+    },
+  },
+  {
+    name: 'crash',
+    account: 'fresh',
+    // A response without Home's lists makes the screen throw while it renders.
+    prepare: ({ page }) =>
+      page.route('**/home', (route) => route.fulfill({ headers: { 'Access-Control-Allow-Origin': '*' }, json: {} })),
+    steps: async ({ consoleProblems, page }) => {
+      await expectText(page, 'Back to start');
+      expect(consoleProblems.splice(0)).not.toEqual([]);
+    },
   },
 ]);

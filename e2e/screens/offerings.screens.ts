@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { chooseMenuAction, getButton, openOffering } from '../support/planningSteps';
-import { defineScenes, type Scene } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText, type Scene } from '../support/scenes';
 
 const HIKE = 'High Ridge Guided Hike';
 const DRAFT = 'Wine and Folk Music Night';
@@ -86,6 +86,19 @@ defineScenes('offerings', [
       await openOffering(app, DRAFT, 'Draft');
       await getButton(page, 'Publish').click();
       await expect(getButton(page, 'Edit offering')).toBeVisible();
+    },
+  },
+  ...createUncachedScenes('detail', /^\/offerings/, async ({ page }) => {
+    await getButton(page, /^Hannah · /).click();
+    await chooseMenuAction(page, 'View offering');
+  }),
+  {
+    name: 'list-offline',
+    steps: async ({ app, page }) => {
+      await app.openTab('Offerings');
+      await expectText(page, 'per person');
+      await app.setOffline();
+      await expectText(page, 'You’re offline.');
     },
   },
 ]);

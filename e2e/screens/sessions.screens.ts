@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { expect } from '../support/fixtures';
+import { createLongBooking } from '../support/longContent';
 import { getButton, openOffering, pickValue } from '../support/planningSteps';
 import type { PreviewApp } from '../support/previewApp';
-import { defineScenes } from '../support/scenes';
+import { createUncachedScenes, defineScenes, expectText } from '../support/scenes';
 
 const HIKE = 'High Ridge Guided Hike';
 
@@ -76,6 +77,31 @@ defineScenes('sessions', [
       await openOffering(app, 'Wine and Folk Music Night', 'Draft');
       await getButton(page, 'All sessions').click();
       await expect(page.getByRole('heading', { name: 'No upcoming sessions' })).toBeVisible();
+    },
+  },
+  ...createUncachedScenes('list', /^\/offerings\/.*\/sessions$/, async ({ app, page }) => {
+    await openOffering(app, HIKE);
+    await getButton(page, 'All sessions').click();
+    await expect(page.getByRole('tab', { name: 'Upcoming' })).toBeVisible();
+  }),
+  {
+    name: 'editor-offline',
+    steps: async ({ app, page }) => {
+      await fillWeeklyEditor(app, 80);
+      await app.setOffline();
+      await expectText(page, 'You’re offline.');
+    },
+  },
+  {
+    name: 'editor-loading',
+    account: 'fresh',
+    prepare: async ({ app, data }) => {
+      await createLongBooking(data);
+      await app.holdRequests(/^\/offerings/);
+    },
+    steps: async ({ page }) => {
+      await getButton(page, /can’t be booked/).click();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
     },
   },
 ]);

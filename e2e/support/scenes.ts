@@ -14,10 +14,12 @@ const ALL_VARIANTS = [
   { name: 'dark-390', colorScheme: 'dark', width: 390, height: 844 },
   { name: 'dark-320', colorScheme: 'dark', width: 320, height: 568 },
   { name: 'light-320', colorScheme: 'light', width: 320, height: 568 },
+  // A browser has no font scale. This is 390 × 844 divided by 1.5, which leaves text less room than 150% does.
+  { name: 'light-260', colorScheme: 'light', width: 260, height: 563 },
 ] as const;
 
 type Variant = (typeof ALL_VARIANTS)[number];
-export type SceneContext = Pick<Fixtures, 'app' | 'backend' | 'partner' | 'data'> & { page: Page };
+export type SceneContext = Pick<Fixtures, 'app' | 'backend' | 'partner' | 'data' | 'consoleProblems'> & { page: Page };
 
 export interface Scene {
   /** In kebab-case; the file is screenshots/<area>/<name>.<variant>.png. */
@@ -72,14 +74,43 @@ export async function expectText(page: Page, text: string | RegExp): Promise<voi
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
+/** The loading, error and offline states of a screen that openScreen reaches with no data from requestPath in the cache. */
+export function createUncachedScenes(name: string, requestPath: string | RegExp, openScreen: Scene['steps']): Scene[] {
+  const holdRequests: Scene['prepare'] = ({ app }) => app.holdRequests(requestPath);
+  const showLoading: Scene['steps'] = async (context) => {
+    await openScreen(context);
+    await expect(context.page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  };
+  return [
+    { name: `${name}-loading`, prepare: holdRequests, steps: showLoading },
+    {
+      name: `${name}-error`,
+      prepare: ({ app }) => app.failRequests(requestPath),
+      steps: async (context) => {
+        await openScreen(context);
+        await expectText(context.page, 'This didn’t load');
+      },
+    },
+    {
+      name: `${name}-offline-uncached`,
+      prepare: holdRequests,
+      steps: async (context) => {
+        await showLoading(context);
+        await context.app.setOffline();
+        await expectText(context.page, 'Not on this phone yet');
+      },
+    },
+  ];
+}
+
 /** Declares one test for each scene. It runs the steps once, then saves and checks each variant. */
 export function defineScenes(area: string, scenes: Scene[]): void {
   const variants = selectVariants();
   for (const { name, account = 'seeded', prepare, steps, height } of scenes) {
     test.describe(() => {
       test.use({ isSeeded: account === 'seeded' });
-      test(`${area}/${name}`, async ({ app, backend, partner, data, page }) => {
-        const context = { app, backend, partner, data, page };
+      test(`${area}/${name}`, async ({ app, backend, partner, data, consoleProblems, page }) => {
+        const context = { app, backend, partner, data, consoleProblems, page };
         await prepare?.(context);
         await app.open(account === 'none' ? undefined : partner);
         await steps(context);
