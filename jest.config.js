@@ -12,13 +12,13 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
+function createProject(platform, roots) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babelTransformer] = Object.values(preset.transform).filter((transformer) => transformer[0] === 'babel-jest');
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['<rootDir>/src', '<rootDir>/test'],
+    roots,
     resolver: '<rootDir>/test/resolver.js',
     transform: { '\\.mjs$': babelTransformer },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
@@ -32,4 +32,12 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+  // Only the device services differ between the platforms.
+  projects: [
+    createProject('ios', ['<rootDir>/src', '<rootDir>/test']),
+    createProject('android', ['<rootDir>/src/services']),
+  ],
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

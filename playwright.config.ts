@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -20,7 +21,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

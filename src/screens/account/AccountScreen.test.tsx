@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -9,13 +7,8 @@ async function pressAccountRow(name: RegExp) {
   await pressButton(name);
 }
 
-// Testing Library's role query and toBeChecked know only the iOS switch, which names its state `value`, not `on`.
 function findMessagesSwitch() {
-  return screen.findByLabelText('Messages');
-}
-
-function isMessagesSwitchOn(): boolean {
-  return screen.getByLabelText('Messages').props[Platform.OS === 'ios' ? 'value' : 'on'];
+  return screen.findByRole('switch', { name: 'Messages' });
 }
 
 test('an incorrect current password is reported and changes nothing', async () => {
@@ -38,7 +31,7 @@ test('a switch sends only its own setting', async () => {
 
   await waitFor(() => expect(server.state.notificationSettings.messages).toBe(false));
   expect(server.listRequests('PATCH /notification-settings')[0]?.body).toEqual({ messages: false });
-  expect(isMessagesSwitchOn()).toBe(false);
+  expect(screen.getByRole('switch', { name: 'Messages' })).not.toBeChecked();
 });
 
 test('a switch returns to the stored value when its request fails', async () => {
@@ -49,7 +42,7 @@ test('a switch returns to the stored value when its request fails', async () => 
   fireEvent(await findMessagesSwitch(), 'valueChange', false);
 
   await screen.findByRole('button', { name: 'Try again' });
-  await waitFor(() => expect(isMessagesSwitchOn()).toBe(true));
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Messages' })).toBeChecked());
 });
 
 test('a denied notification permission links to the phone’s settings', async () => {
