@@ -135,7 +135,8 @@ defineScenes('editor', [
     },
   },
   createEditorScene('new', (_editor, { page }) => expectText(page, 'Saved as you type')),
-  createEditorScene('place-search-empty', async (editor, { page }) => {
+  createEditorScene('place-search-empty', async (editor, { app, page }) => {
+    await app.loadPlaces();
     await editor.pressButton(/^Meeting point:/);
     await page.getByRole('searchbox').fill('Zzzqx');
     await expectText(page, 'Nothing found');

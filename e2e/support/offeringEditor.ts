@@ -40,6 +40,7 @@ export class OfferingEditorPage {
   }
 
   async searchMeetingPoint(text: string): Promise<void> {
+    await this.app.loadPlaces();
     await this.pressButton(/^Meeting point:/);
     await this.page.getByRole('searchbox').fill(text);
     await expect(this.page.getByRole('button', { name: text }).first()).toBeVisible();

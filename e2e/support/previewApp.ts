@@ -1,5 +1,5 @@
 import type { Page, Route } from '@playwright/test';
-import { createApiClient } from '../../dev/api/client';
+import { createApiClient, sendRequest } from '../../dev/api/client';
 import type { Partner } from '../../dev/api/partner';
 import type { Schemas } from '@/lib/api/types';
 
@@ -44,6 +44,11 @@ export class PreviewApp {
       .getByRole('tab', { name: new RegExp(`^${name}`) })
       .last()
       .click();
+  }
+
+  /** Builds the server's place index, which on a busy machine takes longer than the app waits for a search. */
+  async loadPlaces(): Promise<void> {
+    await sendRequest('post', new URL('/dev/places/load', this.apiUrl));
   }
 
   async setOffline(isOffline = true): Promise<void> {

@@ -114,6 +114,8 @@ export function defineScenes(area: string, scenes: Scene[]): void {
         await prepare?.(context);
         await app.open(account === 'none' ? undefined : partner);
         await steps(context);
+        // A phone has no hover state.
+        await page.mouse.move(0, 0);
 
         for (const variant of variants) {
           await applyVariant(page, variant, height);

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { withAdminConnection } from '../../dev/backend/database';
-import { ROOT_DIRECTORY } from '../../dev/backend/settings';
+import { DATABASE_URL, ROOT_DIRECTORY } from '../../dev/backend/settings';
 import { getLocalDate } from '../../dev/seed/plan';
 import { seedDemoAccount } from '../../dev/seed/seed';
 import { Backend } from './backend';
@@ -14,9 +14,9 @@ const SOURCE_DIRECTORIES = ['server/migrations', 'dev/seed'];
 // The seed's next session starts at least this long after seeding.
 const MAX_TEMPLATE_AGE_MS = 30 * 60_000;
 
-/** The name changes with the schema, the seed and the date. */
+/** The name changes with the schema, the seed, the date, and the server, since its directory is per machine. */
 function getTemplateName(): string {
-  const hash = createHash('sha256').update(getLocalDate(new Date()));
+  const hash = createHash('sha256').update(getLocalDate(new Date())).update(DATABASE_URL);
   for (const directory of SOURCE_DIRECTORIES.map((name) => path.join(ROOT_DIRECTORY, name))) {
     const files = readdirSync(directory, { withFileTypes: true }).filter((entry) => entry.isFile());
     for (const file of files) hash.update(readFileSync(path.join(directory, file.name)));

@@ -1,5 +1,5 @@
-// Command dev is the server with an adjustable clock, a route that runs the jobs, and CORS for the
-// browser preview. It is for development and end-to-end tests only.
+// Command dev is the server with an adjustable clock, routes that run the jobs and load the places,
+// and CORS for the browser preview. It is for development and end-to-end tests only.
 package main
 
 import (
@@ -11,6 +11,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"daymark/server/internal/app"
+	"daymark/server/internal/geo"
 )
 
 func main() {
@@ -51,6 +52,14 @@ func newDevRouter(instance *app.App, clock *adjustableClock) http.Handler {
 		c.JSON(http.StatusOK, gin.H{"now": clock.Now().UTC()})
 	})
 
+	// Most tests search no place, so the dev server builds the place index only on demand.
+	devRoutes.POST("/places/load", func(c *gin.Context) {
+		if err := geo.LoadData(); err != nil {
+			c.String(http.StatusInternalServerError, "%v", err)
+			return
+		}
+		c.Status(http.StatusNoContent)
+	})
 	api := instance.Handler
 	router.NoRoute(func(c *gin.Context) {
 		// Gin presets 404 for NoRoute handlers.
