@@ -15,6 +15,11 @@ export type QueryState<Data = unknown> = Pick<UseQueryResult<Data>, 'data' | 'er
   refetch(): Promise<unknown>;
 };
 
+/** The query's data, unless the server has since answered that the record does not exist. */
+export function getExistingData<Data>({ data, error }: QueryState<Data>): Data | undefined {
+  return hasErrorCode(error, 'not_found') ? undefined : data;
+}
+
 interface Props<Data> {
   query: QueryState<Data>;
   skeleton: ReactElement;

@@ -96,3 +96,13 @@ test('the reference can be copied', async () => {
   expect(await screen.findByText('Reference copied')).toBeOnTheScreen();
   expect(services.sharing.copyText).toHaveBeenCalledWith('K7M2QX');
 });
+
+test('a booking that no longer exists offers no action', async () => {
+  const { server } = await openTab('Pending', {});
+  server.state.bookings.pop();
+
+  await pressButton(/^Hannah · /);
+
+  expect(await screen.findByText('This no longer exists')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Accept Hannah' })).toBeNull();
+});

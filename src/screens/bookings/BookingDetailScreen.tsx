@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
+import { getExistingData, QueryContent } from '@/components/states/QueryContent';
 import { Skeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -20,7 +20,7 @@ import { useBooking } from './queries';
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
-  const { data } = query;
+  const data = getExistingData(query);
 
   return (
     <Screen

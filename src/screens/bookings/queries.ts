@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '@/components/states/QueryContent';
@@ -15,10 +15,17 @@ import { searchBookings } from './listFilter';
 
 type Booking = Schemas['Booking'];
 
-/** A search shows the matches that are already on the phone until the server answers. */
+/** The matches on the phone for a search, or for a whole day, whose bookings may have been prefetched. */
+function listCachedMatches(queryClient: QueryClient, filter: BookingFilter): Booking[] {
+  const isWholeDay = filter.from !== undefined && filter.from === filter.to && !filter.tab;
+  if (!filter.q && !isWholeDay) return [];
+  const latestFirst = searchBookings(listCachedBookings(queryClient), filter);
+  return filter.q ? latestFirst : latestFirst.reverse();
+}
+
+/** Shows the matches that are already on the phone until the server answers. */
 export function useBookings(filter: BookingFilter): PagedQuery<Schemas['BookingPage']> {
-  const queryClient = useQueryClient();
-  const cachedMatches = filter.q ? searchBookings(listCachedBookings(queryClient), filter) : [];
+  const cachedMatches = listCachedMatches(useQueryClient(), filter);
   return usePagedQuery(
     ['bookings', 'list', filter],
     (cursor) => callApi('get', '/bookings', { query: { ...filter, cursor } }),

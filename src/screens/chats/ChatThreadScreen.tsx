@@ -5,8 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/layout/Screen';
+import { getExistingData } from '@/components/states/QueryContent';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
-import { hasErrorCode } from '@/lib/api/ApiError';
 import type { ScreenProps } from '@/navigation/types';
 
 import { Conversation } from './components/Conversation';
@@ -18,7 +18,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
   const { threadId } = route.params;
   const threadQuery = useThread(threadId);
   const messagesQuery = useMessages(threadId);
-  const thread = hasErrorCode(threadQuery.error, 'not_found') ? undefined : threadQuery.data;
+  const thread = getExistingData(threadQuery);
 
   return (
     // The keyboard covers the composer's safe-area padding.

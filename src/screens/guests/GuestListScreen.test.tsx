@@ -181,3 +181,14 @@ test('Message all adds a saved reply after the typed text', async () => {
 
   expect(await screen.findByDisplayValue('Good morning! Park by the station.')).toBeVisible();
 });
+
+test('offline, today’s bookings open from the guest lists on the phone', async () => {
+  const { setOnline } = await openGuestList();
+  await screen.findByText('Amara');
+  await pressButton('Back');
+  setOnline(false);
+
+  await pressButton(/^Guests today/);
+
+  expect(await screen.findByText('Amara · 3 guests')).toBeVisible();
+});

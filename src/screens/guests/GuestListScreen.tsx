@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
+import { getExistingData } from '@/components/states/QueryContent';
 import { QueryPlaceholder } from '@/components/states/QueryPlaceholder';
-import { hasErrorCode } from '@/lib/api/ApiError';
 import { formatDayAndTime } from '@/lib/dateTime';
 import { useNow } from '@/lib/useNow';
 import type { ScreenProps } from '@/navigation/types';
@@ -24,11 +24,11 @@ export function GuestListScreen({ route }: ScreenProps<'GuestList'>): ReactEleme
   const bookingsQuery = useSessionBookings(route.params.sessionId);
   const [searchText, setSearchText] = useState('');
   const [dialogName, setDialogName] = useState<SessionDialogName | null>(null);
-  const { data: session } = sessionQuery;
+  const session = getExistingData(sessionQuery);
   const { data: bookings, error, dataUpdatedAt } = bookingsQuery;
   const refetch = (): Promise<unknown> => Promise.all([sessionQuery.refetch(), bookingsQuery.refetch()]);
 
-  if (!session || hasErrorCode(sessionQuery.error, 'not_found')) {
+  if (!session) {
     return (
       <Screen title={t('guests.title')}>
         <QueryPlaceholder query={{ ...sessionQuery, refetch }} shapes={['card', 'row', 'row']} />

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryContent } from '@/components/states/QueryContent';
+import { getExistingData, QueryContent } from '@/components/states/QueryContent';
 import { Skeleton } from '@/components/states/Skeleton';
-import { hasErrorCode } from '@/lib/api/ApiError';
 import { invalidateRoots } from '@/lib/query/queryClient';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -23,7 +22,7 @@ export function OfferingDetailScreen({ route }: ScreenProps<'OfferingDetail'>): 
   const queryClient = useQueryClient();
   const query = useOffering(route.params.offeringId);
   const { data, error, dataUpdatedAt } = query;
-  const offering = hasErrorCode(error, 'not_found') ? undefined : data;
+  const offering = getExistingData(query);
   const refetch = (): Promise<void> => invalidateRoots(queryClient, ['offerings', 'sessions']);
 
   return (
