@@ -2,8 +2,8 @@ import { useField } from 'formik';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/components/ButtonRow';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 
 interface Props {
   startName: string;
@@ -22,9 +22,9 @@ export function DateRangeFields({ startName, endName, today }: Props): ReactElem
   }, [startDate, endDate, setEndDate]);
 
   return (
-    <ButtonRow>
+    <FieldRow>
       <DateField name={startName} label={t('sessions.editor.from')} today={today} minimumDate={today} />
       <DateField name={endName} label={t('sessions.editor.until')} today={today} minimumDate={startDate} />
-    </ButtonRow>
+    </FieldRow>
   );
 }

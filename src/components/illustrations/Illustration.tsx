@@ -3,7 +3,6 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import type { Colors } from '@/constants/theme';
 import { useColors } from '@/lib/useColors';
-import { useIsShortScreen } from '@/lib/screenSize';
 
 /** Each subject is drawn in white with a dark outline, in the 200 × 140 frame of the backdrop. */
 const SUBJECTS = {
@@ -85,9 +84,9 @@ const SUBJECTS = {
 
 export type IllustrationName = keyof typeof SUBJECTS;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+export function Illustration({ name, isSmall }: { name: IllustrationName; isSmall: boolean }): ReactElement {
   const colors = useColors();
-  const scale = useIsShortScreen() ? 0.6 : 1;
+  const scale = isSmall ? 0.6 : 1;
   const clipPathId = useId();
   return (
     <Svg aria-hidden width={200 * scale} height={140 * scale} viewBox="0 0 200 140">
@@ -97,7 +96,7 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipPathId})`}>
-        <Rect width={200} height={140} fill={colors.warningTint} />
+        <Rect width={200} height={140} fill={colors.infoTint} />
         <Circle cx={152} cy={46} r={19} fill={colors.brand} />
         <Path d="m0 108 36-34 44 36 46-14 40-16 34 26v34H0z" fill={colors.brandMuted} />
       </G>

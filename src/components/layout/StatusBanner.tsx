@@ -42,7 +42,7 @@ export function StatusBanner({ query }: { query?: QueryState }): ReactElement | 
   return (
     <View style={styles.margin}>
       <Notice
-        tone="warning"
+        tone="neutral"
         message={`${t('common.refreshFailed')} ${age}`}
         action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
       />

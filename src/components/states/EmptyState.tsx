@@ -10,14 +10,16 @@ interface Props extends PropsWithChildren {
   illustration: IllustrationName;
   title: string;
   message: string;
+  /** For the lower part of a screen. A short screen is always compact. */
+  isCompact?: boolean;
 }
 
 /** Its children are the buttons for the next action. */
-export function EmptyState({ illustration, title, message, children }: Props): ReactElement {
-  const isShortScreen = useIsShortScreen();
+export function EmptyState({ illustration, title, message, isCompact, children }: Props): ReactElement {
+  const isSmall = useIsShortScreen() || !!isCompact;
   return (
-    <View style={[styles.container, isShortScreen && styles.compact]}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, isSmall && styles.compact]}>
+      <Illustration name={illustration} isSmall={isSmall} />
       <View style={styles.texts}>
         <Text role="heading" variant="section" style={styles.centered}>
           {title}

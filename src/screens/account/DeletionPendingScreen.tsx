@@ -22,7 +22,8 @@ export function DeletionPendingScreen(): ReactElement {
   const { businessName, timezone } = useProfile();
   const { mutate, isPending, error } = useCancelDeletion();
   const erasureAt = query.data?.erasureAt;
-  const date = erasureAt && formatLocalDate(getLocalDate(erasureAt, timezone), 'dayMonthYear');
+  const date =
+    erasureAt && formatLocalDate(getLocalDate(erasureAt, timezone), 'dayMonthYear').replaceAll(' ', '\u00a0');
   const isTooLate = hasErrorCode(error, 'deadline_passed');
 
   return (

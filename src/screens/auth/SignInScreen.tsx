@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -40,7 +41,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         {t('auth.signIn.title')}
       </Text>
       {signOutReason && signOutReason !== 'requested' && (
-        <Notice tone="info" message={t(`auth.signIn.${signOutReason}`)} />
+        <Notice tone="info" icon={Info} message={t(`auth.signIn.${signOutReason}`)} />
       )}
       <EmailField returnKeyType="next" onSubmitEditing={() => passwordRef.current?.focus()} />
       <PasswordField

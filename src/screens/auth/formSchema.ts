@@ -16,7 +16,8 @@ const emailSchema = string()
 /** A password is never trimmed. Its upper limit is in bytes, which the server checks. */
 export const passwordSchema = string().test({
   test: (value = '') => countCodePoints(value) >= minLength,
-  message: () => describeFieldError({ code: 'too_short', limit: minLength }),
+  message: ({ value }) =>
+    value ? describeFieldError({ code: 'too_short', limit: minLength }) : t('auth.passwordRequired'),
 });
 
 export const credentialsSchema = object({ email: emailSchema, password: passwordSchema });

@@ -66,6 +66,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         skeleton={<Skeleton shapes={['row', 'row']} />}
         emptyState={
           <EmptyState
+            isCompact
             illustration="calendar"
             title={t('calendar.empty.title')}
             message={t(isPast ? 'calendar.empty.pastMessage' : 'calendar.empty.message')}

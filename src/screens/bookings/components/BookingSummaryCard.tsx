@@ -18,6 +18,7 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { appendTimezone, formatDay, formatTimeRange } from '@/lib/dateTime';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 import { useNow } from '@/lib/useNow';
 
 const COLLAPSED_NAME_COUNT = 8;
@@ -51,6 +52,7 @@ function ParticipantNames({ names }: { names: string[] }): ReactElement {
 export function BookingSummaryCard({ booking }: { booking: Schemas['Booking'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { travelerFirstName: name, startsAt, endsAt, timezone } = booking;
   const schedule = t('common.time.dayAndTime', {
     day: formatDay(startsAt, timezone, useNow()),
@@ -76,7 +78,7 @@ export function BookingSummaryCard({ booking }: { booking: Schemas['Booking'] })
         onPress={() => navigation.navigate('GuestList', { sessionId: booking.sessionId })}
       >
         <View style={styles.row}>
-          <Thumbnail url={booking.thumbnailUrl} />
+          {!isNarrow && <Thumbnail url={booking.thumbnailUrl} />}
           <View style={styles.texts}>
             <Text variant="button">{booking.offeringTitle}</Text>
             <IconRow icon={Calendar} text={appendTimezone(schedule, startsAt, timezone)} />

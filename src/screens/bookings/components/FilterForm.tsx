@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
+import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { spacing } from '@/constants/theme';
 import { describeFieldError } from '@/lib/api/errorMessages';
@@ -59,7 +60,7 @@ export function FilterForm({ initialFilter, onSubmit }: Props): ReactElement {
             })}
           </ChipGroup>
         </Field>
-        <ButtonRow>
+        <FieldRow>
           <DateField
             name="from"
             label={t('bookings.filter.from')}
@@ -73,7 +74,7 @@ export function FilterForm({ initialFilter, onSubmit }: Props): ReactElement {
             today={today}
             minimumDate={values.from || undefined}
           />
-        </ButtonRow>
+        </FieldRow>
         <ButtonRow>
           <Button variant="secondary" label={t('bookings.filter.clear')} onPress={() => onSubmit(EMPTY_FILTER)} />
           <Button label={t('bookings.filter.apply')} onPress={form.submitForm} />

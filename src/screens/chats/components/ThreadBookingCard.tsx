@@ -11,12 +11,14 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/types';
 import { formatDayAndTime } from '@/lib/dateTime';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 import { useNow } from '@/lib/useNow';
 
 export function ThreadBookingCard({ thread }: { thread: Schemas['ChatThread'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card isFlush>
       <Touchable
@@ -24,7 +26,7 @@ export function ThreadBookingCard({ thread }: { thread: Schemas['ChatThread'] })
         onPress={() => navigation.navigate('BookingDetail', { bookingId: thread.bookingId })}
       >
         <View style={styles.row}>
-          <Thumbnail url={thread.thumbnailUrl} size={44} />
+          {!isNarrow && <Thumbnail url={thread.thumbnailUrl} size={44} />}
           <View style={styles.texts}>
             <Text variant="label" numberOfLines={1}>
               {thread.offeringTitle}
@@ -45,5 +47,5 @@ export function ThreadBookingCard({ thread }: { thread: Schemas['ChatThread'] })
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   texts: { flex: 1, gap: 2 },
-  status: { maxWidth: '36%' },
+  status: { maxWidth: '42%' },
 });

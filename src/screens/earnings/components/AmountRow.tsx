@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 
 interface Props {
   leading?: ReactNode;
@@ -17,10 +18,11 @@ interface Props {
 
 /** A card row with an amount, which moves below the title when both do not fit. */
 export function AmountRow({ leading, title, amount, detail, annotation, onPress }: Props): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable onPress={() => onPress()}>
       <View style={styles.row}>
-        {leading}
+        {!isNarrow && leading}
         <View style={styles.lines}>
           <View style={styles.line}>
             <Text variant="button" style={styles.title}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
@@ -51,7 +52,7 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
       </View>
       <ProgressBar value={value} total={total} color={color} />
       {session.bookedCount > 0 && (
-        <View style={styles.actions}>
+        <ButtonRow>
           {session.allowedActions.includes('message') && (
             <Button
               variant="secondary"
@@ -60,7 +61,6 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
               isCompact
               requiresConnection
               onPress={() => onOpenDialog('message')}
-              style={styles.action}
             />
           )}
           <Button
@@ -71,9 +71,8 @@ export function SessionSummary({ session, bookings, onOpenDialog }: SessionActio
             isDisabled={!bookings}
             isBusy={exportList.isPending}
             onPress={() => exportList.mutate('pdf')}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );
@@ -97,6 +96,4 @@ const styles = StyleSheet.create({
   },
   // The line has to be as tall as the large figure nested in it, which a phone would clip otherwise.
   count: { flexShrink: 1, lineHeight: 32 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

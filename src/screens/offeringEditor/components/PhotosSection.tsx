@@ -9,6 +9,7 @@ import { PhotoViewer } from '@/components/overlays/PhotoViewer';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import type { OfferingValues } from '@/lib/drafts/draft';
+import { useIsNarrowScreen } from '@/lib/screenSize';
 import { useServices } from '@/services/ServicesContext';
 import { showSnackbar } from '@/stores/snackbarStore';
 
@@ -28,6 +29,7 @@ export function PhotosSection(): ReactElement {
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
   const { photos } = values;
   const isEmpty = photos.length === 0;
+  const squareStyle = useIsNarrowScreen() ? styles.largeSquare : styles.square;
 
   const addPhotos = async (): Promise<void> => {
     setIsPicking(true);
@@ -54,12 +56,12 @@ export function PhotosSection(): ReactElement {
       <Field name="photos" hint={t('editor.photos.hint')}>
         <View style={styles.grid}>
           {photos.map((photo, index) => (
-            <Animated.View key={photo.id} layout={LinearTransition} style={[styles.cell, styles.square]}>
+            <Animated.View key={photo.id} layout={LinearTransition} style={[styles.cell, squareStyle]}>
               <PhotoTile photo={photo} index={index} onView={setViewedIndex} onOpenMenu={setMenuIndex} />
             </Animated.View>
           ))}
           {photos.length < MAX_PHOTO_COUNT && (
-            <View style={[styles.cell, isEmpty ? styles.wide : styles.square]}>
+            <View style={[styles.cell, isEmpty ? styles.wide : squareStyle]}>
               <AddPhotosTile isWide={isEmpty} isBusy={isPicking} hasError={hasError} onPress={addPhotos} />
             </View>
           )}
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   square: { width: '33.33%', aspectRatio: 1 },
+  largeSquare: { width: '50%', aspectRatio: 1 },
   wide: { width: '100%', minHeight: 112 },
 });

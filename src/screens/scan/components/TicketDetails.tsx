@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -64,14 +65,13 @@ export function TicketDetails({
           </View>
         )}
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         {result === 'checked_in' && allowedActions.includes('undo_check_in') && (
           <Button
             variant="secondary"
             icon={Undo2}
             label={t('common.undo')}
             isCompact
-            style={styles.action}
             isBusy={undoCheckIn.isPending}
             requiresConnection
             onPress={() => undoCheckIn.mutate(undefined, { onSuccess: onUndone })}
@@ -81,10 +81,9 @@ export function TicketDetails({
           variant="secondary"
           label={t('scan.viewBooking')}
           isCompact
-          style={styles.action}
           onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
@@ -92,8 +91,6 @@ export function TicketDetails({
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, padding: spacing.lg },
   facts: { gap: 6, marginBottom: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
   // The negative margin takes back the height that the link's touch target adds.
   arrival: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.md },
 });
