@@ -5,11 +5,11 @@ import (
 	"errors"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
-	"daymark/server/internal/apperror"
 	"daymark/server/internal/auth"
 	"daymark/server/internal/openapi"
 )
@@ -38,6 +38,20 @@ func (s *Server) handleHandshake(client *socket.Socket, next func(*socket.Extend
 		return
 	}
 	next(nil)
+	waitUntilConnected(client)
+}
+
+// waitUntilConnected blocks the transport's read loop until the library has registered client, which it does on
+// another goroutine and after it has sent its reply. An event read before then would close the transport, and a
+// second CONNECT packet would create a second socket.
+func waitUntilConnected(client *socket.Socket) {
+	connected := make(chan struct{})
+	client.Enqueue(func() { close(connected) })
+	select {
+	case <-connected:
+	case <-time.After(operationTimeout):
+		// The queue of a socket that has closed runs no further task.
+	}
 }
 
 // acceptSocket registers client before it learns that it is connected, so that no event falls between
@@ -49,10 +63,7 @@ func (s *Server) acceptSocket(ctx context.Context, client *socket.Socket) error 
 		return err
 	}
 	accepted := &connection{socket: client, identity: identity, accessToken: accessToken}
-	if !s.connections.add(accepted) {
-		accepted.closeTransport()
-		return apperror.New(openapi.ErrorCodeInvalidPayload, "the transport has already sent a CONNECT packet")
-	}
+	s.connections.add(accepted)
 	// A revocation published between the first check and the registration has found no socket to close.
 	if _, err := s.authenticatePartner(ctx, accessToken); err != nil {
 		s.connections.remove(accepted)

@@ -5,6 +5,7 @@ import (
 	"sync/atomic"
 	"testing"
 
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -54,33 +55,28 @@ func TestDatabaseOutageIsUnavailableAndKeepsSocketOpen(t *testing.T) {
 	assert.True(t, fixture.socket.EmitWithAck("message:send", payload).Ok)
 }
 
-// requestUpgrade returns the status of a WebSocket upgrade request with the given Origin.
-func requestUpgrade(t *testing.T, server *testutil.Server, origin string) int {
+// connectFromOrigin completes the handshake, since the library has a data race when a transport closes while it opens.
+func (f socketFixture) connectFromOrigin(t *testing.T, origin string) error {
 	t.Helper()
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/socket.io/?EIO=4&transport=websocket", nil)
-	require.NoError(t, err)
-	request.Header = http.Header{
-		"Origin": {origin}, "Connection": {"Upgrade"}, "Upgrade": {"websocket"},
-		"Sec-Websocket-Version": {"13"}, "Sec-Websocket-Key": {"AAAAAAAAAAAAAAAAAAAAAA=="},
+	client, err := socketclient.Dial(t.Context(), f.server.URL, http.Header{"Origin": {origin}})
+	if err != nil {
+		return err
 	}
-	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	return response.StatusCode
+	defer client.Close()
+	return client.Authenticate(f.tokens.AccessToken)
 }
 
 func TestHandshakeAcceptsOnlyOwnOrigin(t *testing.T) {
 	t.Parallel()
 	fixture := createSocketFixture(t)
 
-	for origin, isAccepted := range map[string]bool{
-		fixture.server.URL:                       true,
-		fixture.server.Config.PublicURL:          true,
-		fixture.server.Config.PublicURL + ":443": true,
-		"https://other.example.test":             false,
+	for origin, expectedError := range map[string]error{
+		fixture.server.URL:                       nil,
+		fixture.server.Config.PublicURL:          nil,
+		fixture.server.Config.PublicURL + ":443": nil,
+		"https://other.example.test":             websocket.ErrBadHandshake,
 	} {
-		actualStatus := requestUpgrade(t, fixture.server, origin)
-		assert.Equal(t, isAccepted, actualStatus == http.StatusSwitchingProtocols, "origin %s: status %d", origin, actualStatus)
+		assert.ErrorIs(t, fixture.connectFromOrigin(t, origin), expectedError, origin)
 	}
 }
 
@@ -88,17 +84,18 @@ func TestAllowCrossOriginAcceptsAnyOrigin(t *testing.T) {
 	t.Parallel()
 	fixture := createSocketFixture(t, func(dependencies *app.Dependencies) { dependencies.AllowCrossOrigin = true })
 
-	assert.Equal(t, http.StatusSwitchingProtocols, requestUpgrade(t, fixture.server, "https://other.example.test"))
+	assert.NoError(t, fixture.connectFromOrigin(t, "https://other.example.test"))
 }
 
 func TestRevocationDuringHandshakeRefusesSocket(t *testing.T) {
 	t.Parallel()
 	fixture := createSocketFixture(t)
-	var hasRevoked atomic.Bool
-	// The callback runs after the handshake's first query has found the token valid.
+	var queryCount atomic.Int32
+	// The callback runs when a query is built, so the second call follows the check that found the token valid.
+	// Deleting the rows publishes no event, like a revocation that preceded the socket's registration.
 	require.NoError(t, fixture.server.DB.Callback().Query().After("gorm:query").Register("revoke_token", func(*gorm.DB) {
-		if hasRevoked.CompareAndSwap(false, true) {
-			fixture.signOut(fixture.server)
+		if queryCount.Add(1) == 2 {
+			assert.NoError(t, fixture.server.DB.Exec("DELETE FROM token_families").Error)
 		}
 	}))
 

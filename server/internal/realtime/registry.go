@@ -59,34 +59,26 @@ func (c *connection) deliverEvent(published encodedEvent, now time.Time) {
 // registry holds this instance's connections. It replaces Socket.IO's rooms, whose broadcast cannot
 // skip an expired socket. Closing a transport calls remove, so no method closes one under the mutex.
 type registry struct {
-	clock        database.Clock
-	mutex        sync.RWMutex
-	byPartnerID  map[uuid.UUID][]*connection
-	transportIDs map[string]bool
+	clock       database.Clock
+	mutex       sync.RWMutex
+	byPartnerID map[uuid.UUID][]*connection
 }
 
 func newRegistry(clock database.Clock) *registry {
-	return &registry{clock: clock, byPartnerID: map[uuid.UUID][]*connection{}, transportIDs: map[string]bool{}}
+	return &registry{clock: clock, byPartnerID: map[uuid.UUID][]*connection{}}
 }
 
-// add refuses a second connection on one transport, which would receive each event twice.
-func (r *registry) add(client *connection) (isAdded bool) {
+func (r *registry) add(client *connection) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	transportID, partnerID := client.socket.Conn().Id(), client.identity.PartnerID
-	if r.transportIDs[transportID] {
-		return false
-	}
-	r.transportIDs[transportID] = true
+	partnerID := client.identity.PartnerID
 	r.byPartnerID[partnerID] = append(r.byPartnerID[partnerID], client)
-	return true
 }
 
 // remove builds a new slice, since readers iterate over the previous one without the mutex.
 func (r *registry) remove(client *connection) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	delete(r.transportIDs, client.socket.Conn().Id())
 	partnerID := client.identity.PartnerID
 	r.byPartnerID[partnerID] = lo.Without(r.byPartnerID[partnerID], client)
 	if len(r.byPartnerID[partnerID]) == 0 {

@@ -10,6 +10,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"net/http"
 	"regexp"
 	"strings"
 	"sync"
@@ -49,9 +50,9 @@ type Client struct {
 }
 
 // Dial opens the transport at the server's http:// URL. Authenticate completes the handshake.
-func Dial(ctx context.Context, serverURL string) (*Client, error) {
+func Dial(ctx context.Context, serverURL string, header http.Header) (*Client, error) {
 	socketURL := "ws" + strings.TrimPrefix(serverURL, "http") + "/socket.io/?EIO=4&transport=websocket"
-	connection, response, err := websocket.DefaultDialer.DialContext(ctx, socketURL, nil)
+	connection, response, err := websocket.DefaultDialer.DialContext(ctx, socketURL, header)
 	if err != nil {
 		return nil, fmt.Errorf("dial %s: %w", socketURL, err)
 	}

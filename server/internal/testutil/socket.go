@@ -39,7 +39,7 @@ func (s *Server) ConnectSocket(partner Partner) *Socket {
 // DialTransport opens a transport that has not authenticated yet.
 func (s *Server) DialTransport() *socketclient.Client {
 	s.t.Helper()
-	client, err := socketclient.Dial(s.t.Context(), s.URL)
+	client, err := socketclient.Dial(s.t.Context(), s.URL, nil)
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { _ = client.Close() })
 	return client
