@@ -18,6 +18,7 @@ CREATE TABLE monthly_totals (
     fee_minor bigint NOT NULL
 ) WITH (fillfactor = 80);
 CREATE INDEX ON monthly_totals (partner_id, month, offering_id);
+CREATE INDEX ON monthly_totals (partner_id) WHERE status = 'confirmed';
 
 -- +goose StatementBegin
 CREATE FUNCTION add_to_monthly_totals(

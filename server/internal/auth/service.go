@@ -12,6 +12,8 @@ import (
 	"daymark/server/internal/openapi"
 )
 
+var errAccessTokenRevoked = apperror.New(openapi.ErrorCodeUnauthorized, "access token is revoked")
+
 // Service signs users in and authenticates their requests.
 type Service struct {
 	Store     *database.Store
@@ -40,19 +42,13 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 	if err != nil {
 		return Identity{}, err
 	}
-	identities, err := database.FindRows[Identity](s.Store.NewQuery(ctx).Raw(`
+	identity, err := database.TakeRowOr[Identity](s.Store.NewQuery(ctx).Raw(`
 		SELECT f.user_id, f.id AS token_family_id, coalesce(p.id, ?) AS partner_id,
 			p.deletion_requested_at IS NOT NULL AS is_deletion_pending
 		FROM token_families f LEFT JOIN partners p ON p.auth_user_id = f.user_id
-		WHERE f.id = ?`, uuid.Nil, claims.TokenFamilyID))
-	if err != nil {
-		return Identity{}, err
-	}
-	if len(identities) == 0 {
-		return Identity{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is revoked")
-	}
-	identities[0].ExpiresAt = claims.ExpiresAt.Time
-	return identities[0], nil
+		WHERE f.id = ?`, uuid.Nil, claims.TokenFamilyID), errAccessTokenRevoked)
+	identity.ExpiresAt = claims.ExpiresAt.Time
+	return identity, err
 }
 
 // RequireActivePartner refuses an account that has no profile or that awaits erasure.

@@ -1,7 +1,6 @@
 package booking
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"time"
@@ -17,6 +16,8 @@ import (
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
 )
+
+var errBookingNotFound = apperror.NewNotFound("booking")
 
 type checkInAttempt struct {
 	partnerID uuid.UUID
@@ -43,7 +44,7 @@ func (s *Service) CheckInTicket(ctx context.Context, partnerID uuid.UUID, input 
 		partnerID: partnerID, condition: gorm.Expr("bookings.qr_token = ?", qrToken),
 		method: openapi.CheckInMethodQr, id: lo.FromPtr(input.AttemptID),
 	})
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	if errors.Is(err, errBookingNotFound) {
 		return newRejection(openapi.CheckInReasonNotFound), nil
 	}
 	return response, err
@@ -51,14 +52,10 @@ func (s *Service) CheckInTicket(ctx context.Context, partnerID uuid.UUID, input 
 
 // CheckInBooking checks in a booking without its code, by the rules of a scan.
 func (s *Service) CheckInBooking(ctx context.Context, partnerID, bookingID uuid.UUID, input openapi.ManualCheckInInput) (openapi.CheckInResponse, error) {
-	response, err := s.checkIn(ctx, checkInAttempt{
+	return s.checkIn(ctx, checkInAttempt{
 		partnerID: partnerID, condition: gorm.Expr("bookings.id = ?", bookingID),
 		method: openapi.CheckInMethodManual, id: lo.FromPtr(input.AttemptID),
 	})
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return response, apperror.NewNotFound("booking")
-	}
-	return response, err
 }
 
 // checkIn reads, decides and writes conditionally, which takes two round trips and no transaction.
@@ -90,14 +87,10 @@ func (s *Service) checkIn(ctx context.Context, attempt checkInAttempt) (openapi.
 }
 
 func loadCheckInRow(db *gorm.DB, attempt checkInAttempt) (checkInRow, error) {
-	rows, err := database.FindRows[checkInRow](selectBookingRows(db, attempt.partnerID).
-		Select(bookingRowColumns + ", attendance.*").
-		Joins("CROSS JOIN LATERAL (SELECT " + model.AttendanceColumns + " FROM bookings b WHERE b.session_id = bookings.session_id) attendance").
-		Where(attempt.condition))
-	if len(rows) == 0 {
-		return checkInRow{}, cmp.Or(err, gorm.ErrRecordNotFound)
-	}
-	return rows[0], err
+	return database.TakeRowOr[checkInRow](selectBookingRows(db, attempt.partnerID).
+		Select(bookingRowColumns+", attendance.*").
+		Joins("CROSS JOIN LATERAL (SELECT "+model.AttendanceColumns+" FROM bookings b WHERE b.session_id = bookings.session_id) attendance").
+		Where(attempt.condition), errBookingNotFound)
 }
 
 // storeCheckIn reports false when booking's status or check-in has changed since it was read.

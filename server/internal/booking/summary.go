@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"daymark/server/internal/database"
@@ -23,27 +24,30 @@ type Summary struct {
 
 // SummarizePendingBookings returns the requests that the partner can still answer, nearest deadline first.
 func SummarizePendingBookings(db *gorm.DB, partnerID uuid.UUID, now time.Time) (Summary, error) {
-	const condition = "bookings.status = 'pending' AND bookings.response_deadline_at > ?"
-	return summarizeBookings(db, partnerID, now, condition, "bookings.response_deadline_at, bookings.id", pendingSummarySize)
+	isAnswerable := gorm.Expr("bookings.status = 'pending' AND bookings.response_deadline_at > ?", now)
+	count := db.Table("bookings").Select("count(*)").Where("partner_id = ?", partnerID).Where(isAnswerable)
+	query := selectBookingRows(db, partnerID).Where(isAnswerable).Order("bookings.response_deadline_at, bookings.id")
+	return summarizeBookings(query.Limit(pendingSummarySize), count, now)
 }
 
 // SummarizeFutureConfirmedBookings returns the confirmed bookings that have not ended, earliest first.
 func SummarizeFutureConfirmedBookings(db *gorm.DB, partnerID uuid.UUID, now time.Time) (Summary, error) {
-	const condition = "bookings.status = 'confirmed' AND bookings.ends_at > ?"
-	return summarizeBookings(db, partnerID, now, condition, "bookings.starts_at, bookings.id", futureSummarySize)
+	// A large partner has tens of thousands of these, but few confirmed bookings that have ended.
+	count := db.Raw(`
+		SELECT sum(booking_count) - (
+			SELECT count(*) FROM bookings WHERE partner_id = ? AND status = 'confirmed' AND starts_at <= ? AND ends_at <= ?)
+		FROM monthly_totals WHERE partner_id = ? AND status = 'confirmed'`, partnerID, now, now, partnerID)
+	query := selectBookingRows(db, partnerID).Where("bookings.status = 'confirmed' AND bookings.ends_at > ?", now)
+	return summarizeBookings(query.Order("bookings.starts_at, bookings.id").Limit(futureSummarySize), count, now)
 }
 
-// summarizeBookings binds now to the one parameter of condition.
-func summarizeBookings(db *gorm.DB, partnerID uuid.UUID, now time.Time, condition, order string, limit int) (Summary, error) {
-	rows, err := database.FindRows[bookingRow](selectBookingRows(db, partnerID).Where(condition, now).Order(order).Limit(limit))
-	if err != nil {
-		return Summary{}, err
+// summarizeBookings reads the rows of query and the scalar subquery count in one statement.
+func summarizeBookings(query, count *gorm.DB, now time.Time) (Summary, error) {
+	type summaryRow struct {
+		Booking      bookingRow `gorm:"embedded"`
+		BookingCount int
 	}
-	bookingCount := int64(len(rows))
-	if len(rows) == limit {
-		if err := db.Table("bookings").Where("partner_id = ?", partnerID).Where(condition, now).Count(&bookingCount).Error; err != nil {
-			return Summary{}, err
-		}
-	}
-	return Summary{BookingCount: int(bookingCount), Bookings: newBookingViews(rows, now)}, nil
+	rows, err := database.FindRows[summaryRow](query.Select(bookingRowColumns+", (?)::bigint AS booking_count", count))
+	bookings := lo.Map(rows, func(row summaryRow, _ int) openapi.Booking { return newBookingView(&row.Booking, now) })
+	return Summary{BookingCount: lo.FirstOrEmpty(rows).BookingCount, Bookings: bookings}, err
 }

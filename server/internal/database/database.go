@@ -20,8 +20,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
-
-	"daymark/server/internal/apperror"
 )
 
 const (
@@ -82,16 +80,6 @@ func prepareConnection(ctx context.Context, connection *pgx.Conn) error {
 	})
 	_, err := connection.Exec(ctx, plannerSettings)
 	return err
-}
-
-// TakeRow returns the query's single row, or a not_found error that names resourceName.
-func TakeRow[Row any](query *gorm.DB, resourceName string) (Row, error) {
-	var row Row
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NewNotFound(resourceName)
-	}
-	return row, err
 }
 
 // IsUnavailable reports whether err means that PostgreSQL cannot be reached.

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"daymark/server/internal/database"
 	"daymark/server/internal/model"
 	"daymark/server/internal/openapi"
 )
@@ -33,23 +34,17 @@ func ListMonthTotals(db *gorm.DB, partner model.Partner, date time.Time) ([]open
 }
 
 func listStatusTotals(db *gorm.DB, partner model.Partner, firstMonth, lastMonth time.Time) ([]statusTotal, error) {
-	var totals []statusTotal
-	err := selectTotals(db, partner, "t.month, t.status, t.currency").
+	return database.FindRows[statusTotal](selectTotals(db, partner, "t.month, t.status, t.currency").
 		Where("t.month BETWEEN ? AND ?", firstMonth, lastMonth).
-		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder, partner.Currency)}).
-		Find(&totals).Error
-	return totals, err
+		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder, partner.Currency)}))
 }
 
 // listOfferingTotals returns the month's income per offering and currency, highest net first within a currency.
 func listOfferingTotals(db *gorm.DB, partner model.Partner, month time.Time) ([]openapi.OfferingTotal, error) {
-	totals := []openapi.OfferingTotal{}
-	err := selectTotals(db, partner, "t.offering_id, t.currency, o.title, o.thumbnail_url").
+	return database.FindRows[openapi.OfferingTotal](selectTotals(db, partner, "t.offering_id, t.currency, o.title, o.thumbnail_url").
 		Joins("JOIN offerings o ON o.id = t.offering_id AND o.partner_id = t.partner_id").
 		Where("t.month = ? AND t.status = ?", month, openapi.BookingStatusCompleted).
-		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder+", net_minor DESC, t.offering_id", partner.Currency)}).
-		Find(&totals).Error
-	return totals, err
+		Order(clause.OrderBy{Expression: gorm.Expr(currencyOrder+", net_minor DESC, t.offering_id", partner.Currency)}))
 }
 
 // selectTotals sums the partner's rows of monthly_totals, aliased t, by groupColumns.

@@ -85,9 +85,7 @@ func listUnbookableOfferings(db *gorm.DB, partnerID uuid.UUID, now time.Time) ([
 	// Unlike NOT EXISTS, which may become a hash join over all future sessions, this stops at each offering's first match.
 	firstBookableSession := db.Table("sessions").Select("sessions.id").
 		Where("sessions.offering_id = offerings.id").Where(model.NewBookableCondition(now)).Order("sessions.starts_at").Limit(1)
-	summaries := []openapi.OfferingSummary{}
-	err := db.Table("offerings").Select("id, title, thumbnail_url").
+	return database.FindRows[openapi.OfferingSummary](db.Table("offerings").Select("id, title, thumbnail_url").
 		Where("partner_id = ? AND status = 'published' AND (?) IS NULL", partnerID, firstBookableSession).
-		Order("created_at, id").Find(&summaries).Error
-	return summaries, err
+		Order("created_at, id"))
 }
