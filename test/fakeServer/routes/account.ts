@@ -14,7 +14,8 @@ export function createAccountRoutes(state: FakeState, tokens: TokenIssuer) {
   return Router()
     .get('/account', (_request, response) => response.json(state.account))
     .put('/profile', ({ body: { phoneRegion: _phoneRegion, ...input } }, response) => {
-      state.account.profile = { ...createAccountFixture().profile, ...input };
+      const phoneFields = { phone: input.phone.replaceAll(' ', ''), formattedPhone: input.phone };
+      state.account.profile = { ...createAccountFixture().profile, ...input, ...phoneFields };
       response.json(state.account.profile);
     })
     .post('/account/password', ({ body }, response) => {
