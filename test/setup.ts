@@ -1,9 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/lib/i18n';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The delay before a query's retry cannot be cancelled, and would keep the worker alive after its last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, intervalMs) => setInterval(callback, intervalMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Responses arrive over real sockets at times that no test controls, so React must not expect act() around them.
 beforeEach(() => {
